@@ -1,0 +1,15 @@
+require('tsx/cjs');
+
+const { createAppConfig } = require('../app.config.ts');
+
+const productionConfig = createAppConfig('..');
+
+module.exports = {
+  ...productionConfig,
+  platforms: [...productionConfig.platforms, 'web'],
+  web: { output: 'single' },
+  extra: {
+    privacyPolicyUrl: 'https://example.com/privacy',
+    termsOfUseUrl: 'https://example.com/terms',
+  },
+};

@@ -1,0 +1,37 @@
+// A zone with daylight saving time exposes date arithmetic that is only right in UTC.
+process.env.TZ = 'Europe/Stockholm';
+
+const setupFiles = ['<rootDir>/test/support/setupEmulatorEnvironment.ts'];
+const modulePathIgnorePatterns = ['<rootDir>/(dev/)?(functions/)?(build|dist)/'];
+
+function createNodeProject(name) {
+  return {
+    displayName: name,
+    testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
+    transform: { '\\.ts$': '<rootDir>/test/support/esbuildTransformer.js' },
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    modulePathIgnorePatterns,
+    setupFiles,
+  };
+}
+
+function createScreenProject(platform) {
+  return {
+    displayName: `screens-${platform}`,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
+    testEnvironment: '<rootDir>/test/support/ScreenEnvironment.js',
+    resolver: '<rootDir>/test/support/resolveScreenModule.js',
+    modulePathIgnorePatterns,
+    setupFiles,
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupScreens.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 90_000,
+  projects: [
+    ...['unit', 'sync', 'rules', 'functions', 'browser'].map(createNodeProject),
+    ...['ios', 'android'].map(createScreenProject),
+  ],
+};

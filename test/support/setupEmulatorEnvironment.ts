@@ -1,0 +1,3 @@
+import { getEmulatorEnvironment } from '@/dev/emulatorEnvironment';
+
+Object.assign(process.env, getEmulatorEnvironment());
