@@ -38,6 +38,7 @@ const itemAmountSchema = z.object({
   quantity: quantitySchema.nullable(),
   unit: unitSchema,
 });
+export type ItemAmount = z.infer<typeof itemAmountSchema>;
 
 /** A null quantity means that the meal has no line for the item. */
 const lineEditSchema = z.object({
@@ -142,7 +143,11 @@ export const commandSchema = z.discriminatedUnion('type', [
   ),
   defineCommand(
     'editStockRule',
-    z.object({ stock_rule_id: idSchema, edit: createEditSchema(stockRuleFieldsSchema) }),
+    z.object({
+      stock_rule_id: idSchema,
+      // A minimum means nothing without its unit, so the edit always carries both.
+      edit: z.object({ previous: stockRuleFieldsSchema, next: stockRuleFieldsSchema }),
+    }),
   ),
   defineCommand('deleteStockRule', z.object({ stock_rule_id: idSchema })),
 

@@ -1,5 +1,3 @@
-import type { RecordMetadata } from '@/lib/domain/records/fields';
-
 export interface Edit<Fields> {
   previous: Partial<Fields>;
   next: Partial<Fields>;
@@ -40,7 +38,7 @@ interface MergeResult<Fields> {
 
 /** Merges field by field. `coupledKeys` only make sense together, so they all lose if one does. */
 export function mergeEdit<Fields extends object>(
-  record: NoInfer<Fields> & RecordMetadata,
+  record: NoInfer<Fields> & { updated_at: number },
   { previous, next }: Edit<Fields>,
   editedAt: number,
   coupledKeys: (keyof Fields)[] = [],
