@@ -1,0 +1,28 @@
+import { ScrollView, type ScrollViewProps } from 'react-native';
+
+import { useScrollContentStyle } from '@/components/ui/hooks/useScrollContentStyle';
+import { Screen, type ScreenProps } from '@/components/ui/Screen';
+
+type ScrollScreenProps = ScreenProps &
+  Pick<ScrollViewProps, 'refreshControl' | 'contentContainerStyle'>;
+
+export function ScrollScreen({
+  children,
+  refreshControl,
+  contentContainerStyle,
+  ...screenProps
+}: ScrollScreenProps) {
+  const contentStyle = useScrollContentStyle(screenProps);
+
+  return (
+    <Screen {...screenProps}>
+      <ScrollView
+        contentContainerStyle={[contentStyle, contentContainerStyle]}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+      >
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import { useCallback, useEffect, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+
+type SegmentedControlProps<Value> = {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** `header` sits on the gradient, `inset` inside a card or a sheet. */
+  variant?: 'header' | 'inset';
+  isDisabled?: boolean;
+};
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  variant = 'header',
+  isDisabled,
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const segmentOffsets = useRef(new Map<Value, number>());
+
+  const revealSegment = useCallback((segmentValue: Value) => {
+    const offset = segmentOffsets.current.get(segmentValue) ?? 0;
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(offset - SIZES.touchTarget * 2, 0),
+      animated: false,
+    });
+  }, []);
+
+  useEffect(() => revealSegment(value), [revealSegment, value]);
+
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, styles[variant]]}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-label={option.label}
+              aria-checked={isSelected}
+              disabled={isDisabled}
+              onPress={() => onChange(option.value)}
+              onLayout={(event) => {
+                segmentOffsets.current.set(option.value, event.nativeEvent.layout.x);
+                if (isSelected) revealSegment(option.value);
+              }}
+              style={styles.segment}
+            >
+              <View style={[styles.pill, isSelected && styles.selected]}>
+                <AppText
+                  variant="labelStrong"
+                  tone={isSelected ? 'onPrimary' : 'secondary'}
+                  numberOfLines={1}
+                >
+                  {option.label}
+                </AppText>
+              </View>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const TRACK_PADDING = 3;
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: { overflow: 'hidden', borderRadius: RADII.field },
+  header: { backgroundColor: colors.surfaceTranslucent },
+  inset: { backgroundColor: colors.background },
+  content: { flexGrow: 1, paddingHorizontal: TRACK_PADDING },
+  segment: { flexGrow: 1, paddingVertical: TRACK_PADDING },
+  pill: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.field - TRACK_PADDING,
+  },
+  selected: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { closeRoute } from '@/components/ui/closeRoute';
+import { IconButton } from '@/components/ui/IconButton';
+import { SIZES, SPACING } from '@/constants/theme';
+
+type StackHeaderProps = {
+  title?: string;
+  /** `back` for a pushed route, `close` for a modal. */
+  leading?: 'back' | 'close' | 'none';
+  onLeadingPress?: () => void;
+  actions?: ReactNode;
+};
+
+const LEADING_BUTTONS = {
+  back: { icon: 'chevron-back', label: 'Back' },
+  close: { icon: 'close', label: 'Close' },
+} as const;
+
+export function StackHeader({
+  title,
+  leading = 'back',
+  onLeadingPress = closeRoute,
+  actions,
+}: StackHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        {leading !== 'none' && (
+          <IconButton {...LEADING_BUTTONS[leading]} onPress={onLeadingPress} />
+        )}
+      </View>
+      {title ? (
+        <AppText
+          role="heading"
+          variant="title"
+          align="center"
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      ) : null}
+      <View style={[styles.side, styles.actions]}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: SPACING.sm,
+  },
+  side: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    gap: SPACING.sm,
+  },
+  actions: { justifyContent: 'flex-end' },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, type TextTone } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { SPACING } from '@/constants/theme';
+
+type StatTileProps = { value: string; label: string; tone?: TextTone };
+
+export function StatTile({ value, label, tone }: StatTileProps) {
+  return (
+    <Card accessible aria-label={`${label}: ${value}`} style={styles.tile}>
+      <AppText variant="heading" tone={tone} align="center">
+        {value}
+      </AppText>
+      <AppText variant="caption" tone="secondary" align="center">
+        {label}
+      </AppText>
+    </Card>
+  );
+}
+
+/** Shares its width between tiles, and wraps them when their text needs more. */
+export function StatTileRow({ children }: { children: ReactNode }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '30%',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.md,
+  },
+});

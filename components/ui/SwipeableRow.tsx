@@ -1,0 +1,98 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { View, type AccessibilityProps } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { AppText } from '@/components/ui/AppText';
+import type { LabeledAction } from '@/components/ui/Button';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { MAX_FONT_SCALES, type Tone } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useTheme } from '@/hooks/useTheme';
+
+export type SwipeAction = LabeledAction & { icon: IconName; tone: Tone };
+
+type SwipeableRowProps = {
+  /** The id of the record shown. A recycled row closes when it changes. */
+  recyclingKey: string;
+  actions: readonly SwipeAction[];
+  isEnabled?: boolean;
+  /** Spread the props on the row's pressable, so that screen readers offer the same actions. */
+  children: (accessibilityProps: AccessibilityProps) => ReactNode;
+};
+
+const ACTION_WIDTH = 80;
+
+export function SwipeableRow({
+  recyclingKey,
+  actions,
+  isEnabled = true,
+  children,
+}: SwipeableRowProps) {
+  const styles = useStyles();
+  const { tones } = useTheme();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  // The buttons mount only during a swipe, which keeps a scrolling list cheap.
+  const [swipedKey, setSwipedKey] = useState<string | null>(null);
+
+  useEffect(() => {
+    if (swipedKey !== null && swipedKey !== recyclingKey) swipeableRef.current?.reset();
+  }, [recyclingKey, swipedKey]);
+
+  function renderActions() {
+    return (
+      <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
+        {swipedKey === recyclingKey &&
+          actions.map(({ label, icon, tone, onPress }) => (
+            <Touchable
+              key={label}
+              aria-label={label}
+              onPress={() => {
+                swipeableRef.current?.close();
+                onPress();
+              }}
+              style={[styles.action, { backgroundColor: tones[tone].fill }]}
+            >
+              <Icon name={icon} tone={tone} />
+              <AppText
+                variant="smallStrong"
+                tone={tone}
+                align="center"
+                maxFontSizeMultiplier={MAX_FONT_SCALES.tab}
+              >
+                {label}
+              </AppText>
+            </Touchable>
+          ))}
+      </View>
+    );
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      enabled={isEnabled}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setSwipedKey(recyclingKey)}
+      onSwipeableClose={() => setSwipedKey(null)}
+      renderRightActions={renderActions}
+      childrenContainerStyle={styles.content}
+    >
+      {children(isEnabled ? createAccessibilityProps(actions) : {})}
+    </Swipeable>
+  );
+}
+
+function createAccessibilityProps(actions: readonly SwipeAction[]): AccessibilityProps {
+  return {
+    accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
+    onAccessibilityAction: ({ nativeEvent }) =>
+      actions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
+  };
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  content: { backgroundColor: colors.surface },
+  actions: { flexDirection: 'row' },
+  action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+}));
