@@ -1,0 +1,41 @@
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { getCollection, getReference } from '@/functions/src/database';
+import { endMembership } from '@/functions/src/households/endMembership';
+import { isUserNotFoundError } from '@/functions/src/requests/authentication';
+import { createCallableError } from '@/functions/src/requests/createCallableError';
+import { defineCallable } from '@/functions/src/requests/defineCallable';
+import { CALLABLE_SCHEMAS } from '@/lib/domain/callables';
+
+const MAX_SIGN_IN_AGE_SECONDS = 5 * 60;
+
+async function deleteUserDocuments(userId: string): Promise<void> {
+  const purchases = await getCollection('purchases').where('buyer_id', '==', userId).get();
+  const batch = getFirestore().batch();
+  // The household keeps the subscription that was paid for.
+  for (const purchase of purchases.docs) batch.update(purchase.ref, { buyer_id: null });
+  batch.delete(getReference('users', userId));
+  batch.delete(getReference('rateLimits', userId));
+  await batch.commit();
+}
+
+export const deleteAccount = defineCallable(
+  CALLABLE_SCHEMAS.deleteAccount,
+  async (_input, auth) => {
+    if (!auth) throw createCallableError('signInRequired');
+    if (Date.now() / 1000 - auth.token.auth_time > MAX_SIGN_IN_AGE_SECONDS) {
+      throw createCallableError('recentSignInRequired');
+    }
+
+    await endMembership(auth.uid);
+    await deleteUserDocuments(auth.uid);
+    // The account goes last, so that the user can sign in and retry after a failure.
+    try {
+      await getAuth().deleteUser(auth.uid);
+    } catch (error) {
+      if (!isUserNotFoundError(error)) throw error;
+    }
+    return {};
+  },
+);

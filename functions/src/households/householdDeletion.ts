@@ -1,0 +1,28 @@
+import { getFirestore, type Query, type Transaction } from 'firebase-admin/firestore';
+
+import { getCollection, getReference } from '@/functions/src/database';
+
+/**
+ * Deleting the subcollections is not atomic, so the transaction that deletes the household
+ * document also records that they remain.
+ */
+export async function startHouseholdDeletion(
+  transaction: Transaction,
+  householdId: string,
+  userId: string,
+): Promise<void> {
+  const purchases = await transaction.get(
+    getCollection('purchases').where('household_id', '==', householdId),
+  );
+  for (const purchase of purchases.docs) transaction.delete(purchase.ref);
+  transaction.delete(getReference('households', householdId));
+  transaction.set(getReference('householdDeletions', householdId), { requested_by: userId });
+}
+
+/** `deletions` is a query on `householdDeletions`. */
+export async function completeHouseholdDeletions(deletions: Query): Promise<void> {
+  for (const deletion of (await deletions.get()).docs) {
+    await getFirestore().recursiveDelete(getReference('households', deletion.id));
+    await deletion.ref.delete();
+  }
+}
