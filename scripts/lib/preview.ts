@@ -37,8 +37,11 @@ export function createExpoCommand(emulatorHost: string) {
 /** Starts the browser preview in the background. Metro builds it on the first request. */
 export async function startPreview(): Promise<void> {
   await assertPortIsFree(getMetroPort(), 'Metro');
+  const expoCommand = createExpoCommand(LOOPBACK_HOST);
   await startServer({
-    ...createExpoCommand(LOOPBACK_HOST),
+    ...expoCommand,
+    // A headless server does not download React Native DevTools.
+    env: { ...expoCommand.env, EXPO_UNSTABLE_HEADLESS: '1' },
     name: 'Expo',
     readyPattern: /Waiting on http/,
   });

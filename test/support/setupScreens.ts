@@ -1,4 +1,4 @@
-import 'react-native-gesture-handler/jestSetup';
+import 'expo-router/testing-library';
 
 import { configure } from '@testing-library/react-native';
 
@@ -6,6 +6,15 @@ Object.assign(globalThis, globalThis.nodeGlobals);
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// Not hoisted, so it replaces the mock that expo-router's testing library has just registered.
+jest.doMock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
