@@ -1,0 +1,37 @@
+import { LIMITS } from '@/constants/limits';
+import type { Rejection } from '@/lib/mutations/rejections';
+
+export const REJECTION_MESSAGES: Record<Rejection, string> = {
+  itemNotFound: 'That item is no longer in the freezer.',
+  freezerNotFound: 'That freezer has been deleted. Choose another one.',
+  compartmentNotFound: 'That compartment has been deleted.',
+  foodTypeNotFound: 'That food has been deleted.',
+  mealNotFound: 'That meal has been deleted.',
+  stockRuleNotFound: 'That minimum has been deleted.',
+  freezerNotEmpty: 'Empty this freezer before deleting it.',
+  lastFreezer: 'A household needs one freezer. Add another before deleting this one.',
+  duplicateFreezerName: 'You already have a freezer with that name.',
+  duplicateCompartmentName: 'This freezer already has a compartment with that name.',
+  duplicateFoodName: 'You already have a food with that name.',
+  duplicateStockRule: 'This food already has a minimum in that unit. Edit that one instead.',
+  foodTypeInUse: 'An item or a minimum still uses this food.',
+  foodTypePredefined: 'Only foods that you have added can be deleted.',
+  unitChanged: 'The item’s unit has been changed. Open the item and enter the amount again.',
+  unitPlanned:
+    'A planned meal uses this item, so its unit can’t change. Remove it from the meal first.',
+  planExceedsStock: 'There isn’t that much left to plan. Lower the amount or change another meal.',
+  mealNotPlanned: 'That meal has already been cooked or cancelled.',
+  itemLimit: `A household can keep ${LIMITS.itemCount.toLocaleString('en')} items. Remove some first.`,
+  foodTypeLimit: `A household can have ${LIMITS.foodTypeCount.toLocaleString('en')} foods. Delete some first.`,
+  stockRuleLimit: `A household can have ${LIMITS.stockRuleCount.toLocaleString('en')} minimums. Delete some first.`,
+  freezerLimit: `A household can have ${LIMITS.freezerCount} freezers.`,
+  compartmentLimit: `A freezer can have ${LIMITS.compartmentCount} compartments.`,
+  mealLineLimit: `A meal can use ${LIMITS.mealLineCount} items.`,
+  quantityLimit: `The amount can be at most ${LIMITS.quantity.toLocaleString('en')}.`,
+  conflict: 'Someone else changed the same thing after you did.',
+  invalidEdit: 'That change couldn’t be saved. Check it and try again.',
+  notOwner: 'Only the household’s owner can change that.',
+  readOnly: 'Subscribe to make changes again.',
+  permissionDenied: 'You’re not allowed to make that change.',
+  storageFailed: 'Your phone couldn’t store the change. Free up some space and try again.',
+};

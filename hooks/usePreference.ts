@@ -1,0 +1,12 @@
+import { useStore } from 'zustand';
+
+import { HouseholdContext, useRequiredContext } from '@/hooks/contexts';
+import type { Preferences, PreferencesStore } from '@/lib/preferences/createPreferencesStore';
+
+export function usePreferencesStore(): PreferencesStore {
+  return useRequiredContext(HouseholdContext).preferencesStore;
+}
+
+export function usePreference<Name extends keyof Preferences>(name: Name): Preferences[Name] {
+  return useStore(usePreferencesStore(), (state) => state.preferences[name]);
+}

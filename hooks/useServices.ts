@@ -1,0 +1,6 @@
+import { AppContext, useRequiredContext } from '@/hooks/contexts';
+import type { Services } from '@/lib/services/Services';
+
+export function useServices(): Services {
+  return useRequiredContext(AppContext).services;
+}

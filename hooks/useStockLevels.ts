@@ -1,0 +1,14 @@
+import { useMemo } from 'react';
+
+import { useRecords } from '@/hooks/useHousehold';
+import { evaluateStockRules, type StockLevel } from '@/lib/domain/evaluateStockRules';
+
+export function useStockLevels(): StockLevel[] {
+  const items = useRecords('items');
+  const foodTypes = useRecords('foodTypes');
+  const stockRules = useRecords('stockRules');
+  return useMemo(
+    () => evaluateStockRules({ items, foodTypes, stockRules }),
+    [items, foodTypes, stockRules],
+  );
+}

@@ -1,0 +1,12 @@
+import type { MealPlan, MealSlot } from '@/lib/domain/records/mealPlan';
+
+export const MEAL_SLOT_LABELS: Record<MealSlot, string> = {
+  breakfast: 'Breakfast',
+  lunch: 'Lunch',
+  dinner: 'Dinner',
+};
+
+/** A meal without a title goes by its recipe, then by its first food. */
+export function getMealTitle({ title, recipe_title, lines, slot }: MealPlan): string {
+  return title ?? recipe_title ?? lines[0]?.food_name ?? MEAL_SLOT_LABELS[slot];
+}
