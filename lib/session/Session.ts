@@ -10,7 +10,8 @@ export interface SessionUser {
 export type SessionState =
   /** The stored session is being read. This never waits for the network. */
   | { status: 'starting' }
-  | { status: 'signedOut' }
+  /** `hasExpired`: the server ended the sign-in. Unsynced edits are kept for the next one. */
+  | { status: 'signedOut'; hasExpired?: boolean }
   /** `emailSentAt` is when this device last sent the confirmation e-mail. */
   | { status: 'unconfirmed'; user: SessionUser; emailSentAt: number | null }
   /** It is not yet known whether the user has a household. */
@@ -24,6 +25,7 @@ export type SessionState =
  */
 export interface Session {
   store: StoreApi<SessionState>;
+  /** Calls are counted, so that the app and a background task can share one session. */
   start(): Promise<void>;
   stop(): Promise<void>;
   register(email: string, password: string): Promise<void>;

@@ -10,6 +10,8 @@ import type { Rejection } from '@/lib/mutations/rejections';
 export interface HouseholdState {
   /** False until the local copy is read or, without one, the first pull is complete. */
   isLoaded: boolean;
+  /** At start-up, `data.itemEvents` is read after the other records have been published. */
+  isHistoryLoaded: boolean;
   /** The confirmed records with the pending mutations replayed over them. */
   data: HouseholdData;
   /** Includes a pending change of name or currency. */
