@@ -23,40 +23,44 @@ const INGREDIENT_PLACEMENTS: Placement[] = [
   { centerX: 132, centerY: 268, size: 100, rotationDegrees: 8 },
 ];
 
-// Each artwork is embedded as its own document, so that element ids cannot collide.
-function buildImageElement(artworkId: string, placement: Placement): string {
+// An embedded SVG would be rasterized at its 128-pixel viewBox and scaled up, so embed a PNG.
+async function buildImageElement(artworkId: string, placement: Placement): Promise<string> {
   const { centerX, centerY, size, rotationDegrees } = placement;
-  const base64Svg = Buffer.from(loadArtworkSvg(artworkId)).toString('base64');
-  return `<image href="data:image/svg+xml;base64,${base64Svg}"
+  const png = await sharp(Buffer.from(loadArtworkSvg(artworkId)))
+    .resize(size)
+    .png()
+    .toBuffer();
+  return `<image href="data:image/png;base64,${png.toString('base64')}"
     x="${-size / 2}" y="${-size / 2}" width="${size}" height="${size}"
     transform="translate(${centerX} ${centerY}) rotate(${rotationDegrees})"/>`;
 }
 
-function buildRecipeSvg(artwork: RecipeArtwork): string {
+async function buildRecipeSvg(artwork: RecipeArtwork): Promise<string> {
   const [startColor, endColor] = GRADIENT_COLORS[artwork.tint];
-  const ingredientElements = INGREDIENT_PLACEMENTS.map((placement, index) => {
-    const artworkId = artwork.ingredient_ids[index];
-    return artworkId ? buildImageElement(artworkId, placement) : '';
-  });
+  const imageElements = await Promise.all([
+    ...INGREDIENT_PLACEMENTS.flatMap((placement, index) => {
+      const artworkId = artwork.ingredient_ids[index];
+      return artworkId ? buildImageElement(artworkId, placement) : [];
+    }),
+    buildImageElement(artwork.dish_id, DISH_PLACEMENT),
+  ]);
 
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH_PIXELS}" height="${HEIGHT_PIXELS}">
     <linearGradient id="tint" x2="1" y2="1">
       <stop stop-color="${startColor}"/><stop offset="1" stop-color="${endColor}"/>
     </linearGradient>
-    <filter id="shadow" color-interpolation-filters="sRGB" y="-0.2" height="1.4">
+    <filter id="shadow" filterUnits="userSpaceOnUse" color-interpolation-filters="sRGB">
       <feDropShadow dy="9" stdDeviation="8" flood-opacity="0.2"/>
     </filter>
     <rect width="100%" height="100%" fill="url(#tint)"/>
     <circle cx="50%" cy="50%" r="218" fill="white" opacity="0.36"/>
-    <g filter="url(#shadow)">
-      ${ingredientElements.join('')}${buildImageElement(artwork.dish_id, DISH_PLACEMENT)}
-    </g>
+    <g filter="url(#shadow)">${imageElements.join('')}</g>
   </svg>`;
 }
 
 /** Returns a WebP image of the dish and its ingredients on a tinted gradient. */
-export function renderRecipeImage(artwork: RecipeArtwork): Promise<Buffer> {
-  return sharp(Buffer.from(buildRecipeSvg(artwork)))
+export async function renderRecipeImage(artwork: RecipeArtwork): Promise<Buffer> {
+  return sharp(Buffer.from(await buildRecipeSvg(artwork)))
     .removeAlpha()
     .webp({ quality: 72, smartSubsample: true })
     .toBuffer();

@@ -13,20 +13,21 @@ function singularizeWord(word: string): string {
 }
 
 function splitWords(text: string): string[] {
-  return (normalizeName(text).match(/\p{L}+/gu) ?? []).map(singularizeWord);
+  return normalizeName(text).match(/\p{L}+/gu) ?? [];
 }
 
 function createTerm(phrase: string, keys: string[]): Term {
   return {
-    words: splitWords(phrase),
+    words: splitWords(phrase).map(singularizeWord),
     keys,
     isAmbiguous: vocabulary.ambiguous_terms.includes(normalizeName(phrase)),
   };
 }
 
 const PREDEFINED_KEYS = new Set(foodTypes.map((foodType) => foodType.key));
-const PREPOSITIONS = new Set(vocabulary.prepositions.flatMap(splitWords));
-const EXCLUDED_WORDS = new Set(vocabulary.excluded_words.flatMap(splitWords));
+const PREPOSITIONS = new Set(vocabulary.prepositions);
+// Compared as written, not singularized: "bones" excludes a food, "bone-in" does not.
+const EXCLUDED_WORDS = new Set(vocabulary.excluded_words);
 
 const TERMS = [
   ...vocabulary.general_terms.flatMap(({ phrases, keys }) =>
@@ -35,13 +36,17 @@ const TERMS = [
   ...foodTypes.flatMap(({ key, name, aliases }) =>
     [name, ...aliases].map((phrase) => createTerm(phrase, [key])),
   ),
-  ...vocabulary.product_words.map((word) => createTerm(word, [])),
+  ...vocabulary.product_terms.map((phrase) => createTerm(phrase, [])),
 ];
 
 /** Returns the words before the first preposition: "chicken" in "chicken with rice". */
 function getSubjectWords(words: string[]): string[] {
   const endIndex = words.findIndex((word, index) => index > 0 && PREPOSITIONS.has(word));
   return endIndex === -1 ? words : words.slice(0, endIndex);
+}
+
+function findExactTerm(words: string[]): Term | undefined {
+  return TERMS.find((term) => term.words.join(' ') === words.join(' '));
 }
 
 /** The last noun says what a food is ("carrot cake"), so the term that ends last wins. */
@@ -60,10 +65,13 @@ function findHeadTerm(words: string[]): Term | undefined {
 export function resolveFoodTypeKeys({ key, name }: PlannedFood): string[] {
   if (key !== null && PREDEFINED_KEYS.has(key)) return [key];
 
-  const words = splitWords(name);
-  const term = findHeadTerm(getSubjectWords(words));
+  const writtenWords = splitWords(name);
+  const words = writtenWords.map(singularizeWord);
+  const term = findExactTerm(words) ?? findHeadTerm(getSubjectWords(words));
   if (!term) return [];
 
-  const isExcluded = words.some((word) => EXCLUDED_WORDS.has(word) && !term.words.includes(word));
+  const isExcluded = writtenWords.some(
+    (word) => EXCLUDED_WORDS.has(word) && !term.words.includes(singularizeWord(word)),
+  );
   return isExcluded ? [] : term.keys;
 }
