@@ -66,7 +66,7 @@ export const darkTheme: Theme = {
     gradientTop: '#123B66',
     background: '#0B1424',
     surface: '#16233A',
-    surfaceTranslucent: '#FFFFFF1A',
+    surfaceTranslucent: '#253951E6',
     surfacePressed: '#1F304C',
     border: '#263752',
     borderStrong: '#3B4F70',

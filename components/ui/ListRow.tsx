@@ -62,6 +62,7 @@ export function ListRow({
   const rowStyle = [
     styles.row,
     Boolean(leading) && styles.rowWithLeading,
+    Boolean(children) && styles.rowWithChildren,
     Boolean(action) && styles.rowWithAction,
   ];
 
@@ -140,6 +141,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: SPACING.sm,
   },
   rowWithLeading: { minHeight: SIZES.row, paddingHorizontal: SPACING.md },
+  rowWithChildren: { paddingVertical: 13 },
   rowWithAction: { paddingRight: SPACING.xs },
   pressed: { backgroundColor: colors.surfacePressed },
   texts: { flex: 1 },

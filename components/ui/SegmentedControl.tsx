@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { RADII } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
 type SegmentedControlProps<Value> = {
@@ -26,23 +26,25 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
-  const segmentOffsets = useRef(new Map<Value, number>());
+  const trackWidth = useRef(0);
+  const segmentEnds = useRef(new Map<Value, number>());
 
-  const revealSegment = useCallback((segmentValue: Value) => {
-    const offset = segmentOffsets.current.get(segmentValue) ?? 0;
-    scrollViewRef.current?.scrollTo({
-      x: Math.max(offset - SIZES.touchTarget * 2, 0),
-      animated: false,
-    });
-  }, []);
+  const revealSelection = useCallback(() => {
+    const overflow = (segmentEnds.current.get(value) ?? 0) + NEXT_SEGMENT_PEEK - trackWidth.current;
+    scrollViewRef.current?.scrollTo({ x: Math.max(overflow, 0), animated: false });
+  }, [value]);
 
-  useEffect(() => revealSegment(value), [revealSegment, value]);
+  useEffect(revealSelection, [revealSelection]);
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, styles[variant]]}>
       <ScrollView
         ref={scrollViewRef}
         horizontal
+        onLayout={({ nativeEvent: { layout } }) => {
+          trackWidth.current = layout.width;
+          revealSelection();
+        }}
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -58,9 +60,9 @@ export function SegmentedControl<Value extends string | number>({
               aria-checked={isSelected}
               disabled={isDisabled}
               onPress={() => onChange(option.value)}
-              onLayout={(event) => {
-                segmentOffsets.current.set(option.value, event.nativeEvent.layout.x);
-                if (isSelected) revealSegment(option.value);
+              onLayout={({ nativeEvent: { layout } }) => {
+                segmentEnds.current.set(option.value, layout.x + layout.width);
+                if (isSelected) revealSelection();
               }}
               style={styles.segment}
             >
@@ -82,6 +84,7 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const TRACK_PADDING = 3;
+const NEXT_SEGMENT_PEEK = 32;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { overflow: 'hidden', borderRadius: RADII.field },
@@ -93,7 +96,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 10,
     borderRadius: RADII.field - TRACK_PADDING,
   },
   selected: { backgroundColor: colors.primary },

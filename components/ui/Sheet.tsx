@@ -140,6 +140,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   background: {
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
     backgroundColor: colors.background,
     pointerEvents: 'none',
   },

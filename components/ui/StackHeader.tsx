@@ -25,10 +25,15 @@ export function StackHeader({
   onLeadingPress = closeRoute,
   actions,
 }: StackHeaderProps) {
+  // Stands in for a missing button, so that the title stays centered.
+  const spacer = <View style={styles.spacer} />;
+
   return (
     <View style={styles.header}>
       <View style={styles.side}>
-        {leading !== 'none' && (
+        {leading === 'none' ? (
+          spacer
+        ) : (
           <IconButton {...LEADING_BUTTONS[leading]} onPress={onLeadingPress} />
         )}
       </View>
@@ -43,7 +48,7 @@ export function StackHeader({
           {title}
         </AppText>
       ) : null}
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View style={[styles.side, styles.actions]}>{actions || spacer}</View>
     </View>
   );
 }
@@ -59,10 +64,9 @@ const styles = StyleSheet.create({
   side: {
     flexDirection: 'row',
     flexGrow: 1,
-    minWidth: SIZES.touchTarget,
-    minHeight: SIZES.touchTarget,
     gap: SPACING.sm,
   },
   actions: { justifyContent: 'flex-end' },
+  spacer: { width: SIZES.touchTarget, height: SIZES.touchTarget },
   title: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -33,16 +33,26 @@ export function SwipeableRow({
   const { tones } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
   // The buttons mount only during a swipe, which keeps a scrolling list cheap.
-  const [swipedKey, setSwipedKey] = useState<string | null>(null);
+  const [isSwiped, setIsSwiped] = useState(false);
+  const [renderedKey, setRenderedKey] = useState(recyclingKey);
+  if (renderedKey !== recyclingKey) {
+    setRenderedKey(recyclingKey);
+    setIsSwiped(false);
+  }
+
+  // Swipeable rebuilds its gesture whenever one of these callbacks changes.
+  const handleSwipeStart = useCallback(() => setIsSwiped(true), []);
+  const handleClose = useCallback(() => setIsSwiped(false), []);
 
   useEffect(() => {
-    if (swipedKey !== null && swipedKey !== recyclingKey) swipeableRef.current?.reset();
-  }, [recyclingKey, swipedKey]);
+    const swipeable = swipeableRef.current;
+    if (isSwiped) return () => swipeable?.reset();
+  }, [isSwiped]);
 
   function renderActions() {
     return (
       <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
-        {swipedKey === recyclingKey &&
+        {isSwiped &&
           actions.map(({ label, icon, tone, onPress }) => (
             <Touchable
               key={label}
@@ -73,12 +83,12 @@ export function SwipeableRow({
       ref={swipeableRef}
       enabled={isEnabled}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setSwipedKey(recyclingKey)}
-      onSwipeableClose={() => setSwipedKey(null)}
+      onSwipeableOpenStartDrag={handleSwipeStart}
+      onSwipeableClose={handleClose}
       renderRightActions={renderActions}
       childrenContainerStyle={styles.content}
     >
-      {children(isEnabled ? createAccessibilityProps(actions) : {})}
+      {children(isEnabled ? createAccessibilityProps(actions) : {})}{' '}
     </Swipeable>
   );
 }

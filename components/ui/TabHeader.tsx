@@ -2,35 +2,41 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { useIsCompactLayout } from '@/components/ui/hooks/useIsCompactLayout';
 import { MAX_FONT_SCALES, SPACING } from '@/constants/theme';
 
 type TabHeaderProps = { title: string; subtitle?: ReactNode; actions?: ReactNode };
 
 export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
+  const isCompact = useIsCompactLayout();
+  const subtitleText = subtitle ? (
+    <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALES.title}>
+      {subtitle}
+    </AppText>
+  ) : null;
+
   return (
     <View style={styles.header}>
-      <View style={styles.titles}>
-        <AppText role="heading" variant="largeTitle" numberOfLines={1}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALES.title}>
-            {subtitle}
+      <View style={styles.row}>
+        <View style={styles.titles}>
+          <AppText role="heading" variant="largeTitle" numberOfLines={1}>
+            {title}
           </AppText>
-        ) : null}
+          {!isCompact && subtitleText}
+        </View>
+        {actions}
       </View>
-      {actions}
+      {isCompact && subtitleText}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.gutter,
+    paddingLeft: SPACING.gutter + SPACING.xs,
+    paddingRight: SPACING.gutter,
     paddingBottom: SPACING.sm,
   },
-  titles: { flex: 1, paddingLeft: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titles: { flex: 1 },
 });
