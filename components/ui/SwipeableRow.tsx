@@ -88,7 +88,7 @@ export function SwipeableRow({
       renderRightActions={renderActions}
       childrenContainerStyle={styles.content}
     >
-      {children(isEnabled ? createAccessibilityProps(actions) : {})}{' '}
+      {children(isEnabled ? createAccessibilityProps(actions) : {})}
     </Swipeable>
   );
 }
