@@ -1,8 +1,7 @@
 import { Stack } from 'expo-router';
-import { use } from 'react';
 
 import { renderRouteLayout } from '@/components/ui/RouteLayout';
-import { HouseholdContext } from '@/hooks/contexts';
+import { useSessionState } from '@/hooks/useSession';
 
 // A route that is missing from these lists would be reachable without a household.
 const PUSHED_ROUTES = [
@@ -36,11 +35,11 @@ const MODAL_ROUTES = [
   'paywall',
   'settings/household-name',
   'settings/display-name',
-  'settings/delete-account',
 ];
 
 export function RootNavigator() {
-  const isInHousehold = use(HouseholdContext) !== null;
+  const { status } = useSessionState();
+  const isInHousehold = status === 'inHousehold';
 
   return (
     <Stack screenLayout={renderRouteLayout} screenOptions={{ headerShown: false }}>
@@ -54,6 +53,9 @@ export function RootNavigator() {
       </Stack.Protected>
       <Stack.Protected guard={!isInHousehold}>
         <Stack.Screen name="(auth)" />
+      </Stack.Protected>
+      <Stack.Protected guard={status !== 'signedOut'}>
+        <Stack.Screen name="delete-account" options={{ presentation: 'modal' }} />
       </Stack.Protected>
     </Stack>
   );

@@ -1,0 +1,22 @@
+import { useRefreshControl } from '@/components/household/hooks/useRefreshControl';
+import { AboutSection } from '@/components/settings/AboutSection';
+import { AccountSection } from '@/components/settings/AccountSection';
+import { HouseholdSection } from '@/components/settings/HouseholdSection';
+import { MembersSection } from '@/components/settings/MembersSection';
+import { ProfileCard } from '@/components/settings/ProfileCard';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { StackHeader } from '@/components/ui/StackHeader';
+
+export default function SettingsScreen() {
+  const refreshControl = useRefreshControl();
+
+  return (
+    <ScrollScreen header={<StackHeader title="Settings" />} refreshControl={refreshControl}>
+      <ProfileCard />
+      <HouseholdSection />
+      <MembersSection />
+      <AboutSection />
+      <AccountSection />
+    </ScrollScreen>
+  );
+}

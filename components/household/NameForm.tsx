@@ -1,0 +1,55 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { BottomActionBar } from '@/components/ui/BottomActionBar';
+import { Button } from '@/components/ui/Button';
+import { ControlledTextField } from '@/components/ui/ControlledTextField';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { useDiscardGuard } from '@/components/ui/hooks/useDiscardGuard';
+import { StackHeader } from '@/components/ui/StackHeader';
+
+interface NameFormProps {
+  title: string;
+  label: string;
+  hint?: string;
+  placeholder?: string;
+  initialName: string;
+  nameSchema: z.ZodString;
+  /** Resolves with whether the name was saved. `showError` puts a message under the field. */
+  onSave: (name: string, showError: (message: string) => void) => Promise<boolean>;
+}
+
+/** A modal route that edits one name. */
+export function NameForm({ title, initialName, nameSchema, onSave, ...fieldProps }: NameFormProps) {
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(z.object({ name: nameSchema })),
+    defaultValues: { name: initialName },
+  });
+  const leaveWithoutAsking = useDiscardGuard(formState.isDirty);
+
+  const submitForm = handleSubmit(async ({ name }) => {
+    const isSaved = await onSave(name, (message) => setError('name', { message }));
+    if (isSaved) leaveWithoutAsking();
+  });
+
+  return (
+    <FormScreen
+      header={<StackHeader title={title} leading="close" />}
+      footer={
+        <BottomActionBar>
+          <Button label="Save" isLoading={formState.isSubmitting} onPress={submitForm} />
+        </BottomActionBar>
+      }
+    >
+      <ControlledTextField
+        {...fieldProps}
+        control={control}
+        name="name"
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={() => submitForm()}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,17 @@
+export const CURRENCY_NAMES: Record<string, string> = {
+  SEK: 'Swedish krona',
+  NOK: 'Norwegian krone',
+  DKK: 'Danish krone',
+  EUR: 'Euro',
+  GBP: 'Pound sterling',
+  ISK: 'Icelandic króna',
+  CHF: 'Swiss franc',
+  PLN: 'Polish złoty',
+  CZK: 'Czech koruna',
+  HUF: 'Hungarian forint',
+  RON: 'Romanian leu',
+  USD: 'US dollar',
+  CAD: 'Canadian dollar',
+  AUD: 'Australian dollar',
+  NZD: 'New Zealand dollar',
+};
