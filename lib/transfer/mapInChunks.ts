@@ -1,0 +1,14 @@
+const CHUNK_SIZE = 200;
+
+/** Like `Array.map`, but yields to the event loop between chunks so that touches are handled. */
+export async function mapInChunks<Entry, Result>(
+  entries: readonly Entry[],
+  mapEntry: (entry: Entry) => Result,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const entry of entries) {
+    results.push(mapEntry(entry));
+    if (results.length % CHUNK_SIZE === 0) await new Promise((resolve) => setTimeout(resolve, 0));
+  }
+  return results;
+}
