@@ -1,0 +1,65 @@
+import type { Formatter } from '@/lib/domain/createFormatter';
+import { countDaysBetween, getLocalDate } from '@/lib/domain/dates';
+import { getMealTitle, MEAL_SLOT_LABELS } from '@/lib/domain/getMealTitle';
+import { formatLocation } from '@/lib/domain/locations';
+import type { HouseholdData } from '@/lib/domain/records/householdData';
+import type { MealLine, MealPlan } from '@/lib/domain/records/mealPlan';
+
+function isAdjacentDay(date: string, today: string): boolean {
+  return Math.abs(countDaysBetween(today, date)) <= 1;
+}
+
+/** Returns "Tomorrow" or "Thursday 14 Jan". */
+export function formatDay(date: string, today: string, formatter: Formatter): string {
+  const dayName = formatter.formatRelativeDate(date, today, 'weekday');
+  return isAdjacentDay(date, today)
+    ? dayName
+    : `${dayName} ${formatter.formatShortDate(date, today)}`;
+}
+
+/** Like `formatDay`, for the middle of a sentence. */
+export function formatInlineDay(date: string, today: string, formatter: Formatter): string {
+  const day = formatDay(date, today, formatter);
+  return isAdjacentDay(date, today) ? day.toLowerCase() : day;
+}
+
+/** Returns "today at 18:00" or "Thursday 14 Jan at 18:00". */
+export function formatDayAndTime(time: Date, today: string, formatter: Formatter): string {
+  const day = formatInlineDay(getLocalDate(time), today, formatter);
+  return `${day} at ${formatter.formatDate(time, 'time')}`;
+}
+
+/** Returns "Tomorrow, dinner". */
+export function formatMealTime(
+  { date, slot }: Pick<MealPlan, 'date' | 'slot'>,
+  today: string,
+  formatter: Formatter,
+): string {
+  return `${formatDay(date, today, formatter)}, ${MEAL_SLOT_LABELS[slot].toLowerCase()}`;
+}
+
+/** Returns "Lunch · 1 pack Prawns, 1 pack Peas", without a lone food that the title names. */
+export function formatMealSummary(mealPlan: MealPlan, formatter: Formatter): string {
+  const { slot, lines } = mealPlan;
+  const amounts = lines.map(({ quantity, unit, food_name }) => {
+    const amount = formatter.formatQuantity(quantity, unit);
+    const isNamedByTitle = lines.length === 1 && food_name === getMealTitle(mealPlan);
+    return isNamedByTitle ? amount : `${amount} ${food_name}`;
+  });
+  return [MEAL_SLOT_LABELS[slot], amounts.join(', ')].filter(Boolean).join(' · ');
+}
+
+/** Returns "Chest, Top", or "Chest, Top + 1 more" when the items are in several locations. */
+export function formatLineLocations(
+  lines: readonly Pick<MealLine, 'item_id'>[],
+  { items, freezers }: Pick<HouseholdData, 'items' | 'freezers'>,
+): string {
+  const locations = new Set<string>();
+  for (const line of lines) {
+    const item = items.get(line.item_id);
+    const freezer = item && freezers.get(item.freezer_id);
+    if (item && freezer) locations.add(formatLocation(freezer, item.compartment_id));
+  }
+  const [firstLocation = ''] = locations;
+  return locations.size > 1 ? `${firstLocation} + ${locations.size - 1} more` : firstLocation;
+}
