@@ -52,13 +52,11 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
       ],
     ],
     extra: {
-      firebase: {
-        apiKey: process.env.FIREBASE_API_KEY,
-        projectId: process.env.FIREBASE_PROJECT_ID,
-        appId: process.env.FIREBASE_APP_ID,
-      },
+      firebaseApiKey: process.env.FIREBASE_API_KEY,
+      firebaseProjectId: process.env.FIREBASE_PROJECT_ID,
+      firebaseAppId: process.env.FIREBASE_APP_ID,
       privacyPolicyUrl: process.env.PRIVACY_POLICY_URL,
-      termsOfUseUrl: process.env.TERMS_OF_USE_URL,
+      termsUrl: process.env.TERMS_URL,
     },
   };
 }

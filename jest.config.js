@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // A zone with daylight saving time exposes date arithmetic that is only right in UTC.
 process.env.TZ = 'Europe/Stockholm';
 
@@ -30,8 +32,11 @@ function createScreenProject(platform) {
 
 module.exports = {
   testTimeout: 90_000,
+  // The default leaves one core free, which on two cores runs the suites one at a time.
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
-    ...['unit', 'sync', 'rules', 'functions', 'browser'].map(createNodeProject),
+    ...['unit', 'rules', 'functions', 'browser'].map(createNodeProject),
+    { ...createNodeProject('sync'), resolver: '<rootDir>/test/support/resolveDeviceModule.js' },
     ...['ios', 'android'].map(createScreenProject),
   ],
 };

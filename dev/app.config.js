@@ -8,8 +8,5 @@ module.exports = {
   ...productionConfig,
   platforms: [...productionConfig.platforms, 'web'],
   web: { output: 'single' },
-  extra: {
-    privacyPolicyUrl: 'https://example.com/privacy',
-    termsOfUseUrl: 'https://example.com/terms',
-  },
+  extra: {},
 };

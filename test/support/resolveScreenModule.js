@@ -4,8 +4,8 @@ const resolveWorkletsModule = require('react-native-worklets/jest/resolver');
 const resolveReactNativeModule = require(reactNativeResolverPath);
 
 // Firestore's React Native build needs XMLHttpRequest, which Node lacks. Only Auth keeps its React
-// Native build, which alone exports getReactNativePersistence.
-const NODE_BUILD_PATTERN = /^(firebase\/|@firebase\/(?!auth$))/;
+// Native build, which alone exports getReactNativePersistence. firebase-admin loads uuid and jose.
+const NODE_BUILD_PATTERN = /^(firebase\/|@firebase\/(?!auth$)|uuid$|jose$)/;
 
 module.exports = (request, options) => {
   if (NODE_BUILD_PATTERN.test(request)) {

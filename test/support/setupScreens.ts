@@ -1,10 +1,35 @@
 import 'expo-router/testing-library';
 
 import { configure } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { fakeAppState } from '@/test/fakes/fakeAppState';
 
 Object.assign(globalThis, globalThis.nodeGlobals);
 
 configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(() => {
+  // The emulators answer at any time, so their updates cannot be wrapped in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  Object.assign(AppState, {
+    currentState: 'active',
+    addEventListener: fakeAppState.addEventListener,
+  });
+});
+
+jest.mock('expo-localization', () => {
+  const locales = [
+    { languageTag: 'en-SE', languageCode: 'en', regionCode: 'SE', decimalSeparator: ',' },
+  ];
+  const calendars = [{ firstWeekday: 2, timeZone: 'Europe/Stockholm', uses24hourClock: true }];
+  return {
+    getLocales: () => locales,
+    useLocales: () => locales,
+    getCalendars: () => calendars,
+    useCalendars: () => calendars,
+  };
+});
 
 // Not hoisted, so it replaces the mock that expo-router's testing library has just registered.
 jest.doMock('react-native-reanimated', () => ({
