@@ -25,7 +25,7 @@ export type SessionState =
  */
 export interface Session {
   store: StoreApi<SessionState>;
-  /** Calls are counted, so that the app and a background task can share one session. */
+  /** Resolves once the stored session is in the store. A second call changes nothing. */
   start(): Promise<void>;
   stop(): Promise<void>;
   register(email: string, password: string): Promise<void>;

@@ -45,7 +45,7 @@ export class SessionController {
   private householdClient: ManagedHouseholdClient | null = null;
   private subscriptions: Unsubscribe[] = [];
   private unsubscribeFromAuth: Unsubscribe | null = null;
-  private startCount = 0;
+  private isStarted = false;
 
   constructor(
     private readonly services: SessionServices,
@@ -58,10 +58,13 @@ export class SessionController {
 
   start(): Promise<void> {
     return this.runExclusive(async () => {
-      if (++this.startCount > 1) return;
+      if (this.isStarted) return;
+      this.isStarted = true;
       // Without a readable session, Auth restores the user and their data is found again.
       const storedSession = await readStoredSession(this.services.storage).catch(this.reportError);
       this.session = storedSession ?? { status: 'signedOut' };
+      // A storage failure may have left the data of the previous household behind.
+      if (this.session.status === 'noHousehold') await this.clearData(this.session, this.session);
       this.openScope();
       this.publishState();
       this.unsubscribeFromAuth = this.services.backend.auth.onUserChange(
@@ -72,7 +75,7 @@ export class SessionController {
 
   stop(): Promise<void> {
     return this.runExclusive(async () => {
-      if (this.startCount === 0 || --this.startCount > 0) return;
+      this.isStarted = false;
       this.unsubscribeFromAuth?.();
       await this.closeScope();
     });
@@ -83,7 +86,7 @@ export class SessionController {
     getNext: (current: StoredSession) => StoredSession | Promise<StoredSession>,
   ): Promise<void> {
     return this.runExclusive(async () => {
-      if (this.startCount === 0) return;
+      if (!this.isStarted) return;
       const previous = this.session;
       const next = await getNext(previous);
       if (isEqual(previous, next)) return;
