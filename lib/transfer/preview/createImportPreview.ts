@@ -14,6 +14,7 @@ import {
 import { detectFormats } from '@/lib/transfer/preview/detectFormats';
 import type { FormatQuestion, Formats } from '@/lib/transfer/preview/formats';
 import { type ParsedRow, parseRow } from '@/lib/transfer/preview/parseRow';
+import { findShapeProblem } from '@/lib/transfer/table/findShapeProblem';
 import type { ColumnMapping } from '@/lib/transfer/table/importFields';
 import type { ImportTable } from '@/lib/transfer/table/parseTable';
 import { readRowValues } from '@/lib/transfer/table/readRowValues';
@@ -23,7 +24,7 @@ import type { TableRow } from '@/lib/transfer/table/splitRows';
 export interface ImportSettings {
   mapping: ColumnMapping;
   answers: Partial<Formats>;
-  freezerChoices: ReadonlyMap<string, string>;
+  freezerChoices: ReadonlyMap<string, string | null>;
 }
 
 export interface ImportContext {
@@ -63,13 +64,6 @@ export interface ImportPreview {
 
 function createSkippedRow({ lineNumber, cells }: TableRow, problem: RowProblem): SkippedRow {
   return { status: 'skipped', lineNumber, cells, problem };
-}
-
-/** An extra cell usually comes from an unquoted delimiter, which shifts every later value. */
-function findShapeProblem({ cells }: TableRow, { headers }: ImportTable): RowProblem | null {
-  if (!headers) return null;
-  if (cells.length > headers.length) return { code: 'extraCells' };
-  return headers.every((header, index) => header === cells[index]) ? { code: 'notAnItem' } : null;
 }
 
 function createRowResolver(settings: ImportSettings, context: ImportContext) {
@@ -133,8 +127,9 @@ export async function createImportPreview(
 ): Promise<ImportPreview> {
   const { mapping, answers } = settings;
   const entries = await mapInChunks(table.rows, (tableRow) => {
-    const shapeProblem = findShapeProblem(tableRow, table);
-    return { tableRow, shapeProblem, values: shapeProblem ? {} : readRowValues(tableRow, mapping) };
+    const values = readRowValues(tableRow, mapping);
+    const shapeProblem = findShapeProblem(tableRow.cells, values, table.headers);
+    return { tableRow, shapeProblem, values: shapeProblem ? {} : values };
   });
 
   const getHeader = (columnIndex = -1) => table.headers?.[columnIndex] ?? '';

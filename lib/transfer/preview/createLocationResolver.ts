@@ -21,8 +21,8 @@ interface LocationResolverOptions {
   freezers: Iterable<Freezer>;
   /** Only the owner can create freezers and compartments. */
   isOwner: boolean;
-  /** The id of the existing freezer that the user picked, by `FreezerAssignment.key`. */
-  freezerChoices: ReadonlyMap<string, string>;
+  /** The id of the existing freezer that the user picked, or null, by `FreezerAssignment.key`. */
+  freezerChoices: ReadonlyMap<string, string | null>;
   createId(): string;
 }
 

@@ -33,9 +33,6 @@ export interface ParsedRow {
   notices: RowNotice[];
 }
 
-/** A sum row, or a heading such as "Top drawer:" or "# Meat". */
-const NON_ITEM_PATTERN = /^(?:(?:grand |sub)?totals?|sum|summa|totalt)$|:$|^#+\s|^[-=_*\s]+$/i;
-
 function validateValue<Value>(field: ImportField, schema: z.ZodType<Value>, value: unknown): Value {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
@@ -58,9 +55,6 @@ function readAmount({ quantity, unit }: RowValues, reader: CellReader): Amount {
 function parseValues(values: RowValues, reader: CellReader, today: string): ParsedRow {
   const { name, price, frozenOn, bestBefore, storageMonths } = values;
   if (!name) throw new RowError({ code: 'missingName' });
-  if (NON_ITEM_PATTERN.test(name) && !(values.unit && frozenOn)) {
-    throw new RowError({ code: 'notAnItem' });
-  }
 
   const amount = readAmount(values, reader);
   const quantity = validateValue('quantity', quantitySchema, amount.quantity);
@@ -73,7 +67,7 @@ function parseValues(values: RowValues, reader: CellReader, today: string): Pars
   if (frozen && frozen.date > today) notices.push('futureDate');
 
   return {
-    name: validateValue('name', foodNameSchema, name),
+    name: validateValue('name', foodNameSchema, name.replace(/\s*[\n\t]\s*/g, ' ')),
     quantity,
     unit: amount.unit,
     unitPrice: price

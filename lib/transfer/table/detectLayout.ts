@@ -22,7 +22,7 @@ function countRecognizedHeaders({ cells }: TableRow): number {
   if (cells.length < 2 || cells.some((cell) => isAmount(cell) || isCompleteDate(cell))) return 0;
   const mapping = mapHeaders(cells.slice(0, MAX_COLUMN_COUNT));
   const headerCount = Object.keys(mapping).length;
-  return headerCount > 1 || 'name' in mapping || 'quantity' in mapping ? headerCount : 0;
+  return headerCount > 1 || 'name' in mapping ? headerCount : 0;
 }
 
 function findHeader(rows: readonly TableRow[]) {

@@ -1,0 +1,60 @@
+import { describeAdditions } from '@/components/import/describeAdditions';
+import { LIMIT_MESSAGES } from '@/components/import/importMessages';
+import { ArtworkTile } from '@/components/ui/ArtworkTile';
+import { Banner } from '@/components/ui/Banner';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { ImportPlan } from '@/lib/transfer/createImportPlan';
+import type { RowNotice } from '@/lib/transfer/importProblems';
+import type { PreviewRow } from '@/lib/transfer/preview/createImportPreview';
+
+type PreviewSummaryProps = {
+  fileName: string | null;
+  rows: readonly PreviewRow[];
+  plan: ImportPlan;
+};
+
+const DEFAULT_VALUE_TEXTS: [RowNotice, string][] = [
+  ['defaultDate', 'no frozen date, so today is used'],
+  ['defaultAmount', 'no amount, so 1 is used'],
+];
+
+/** Says how much of the list is imported, what is created for it, and which defaults apply. */
+export function PreviewSummary({ fileName, rows, plan }: PreviewSummaryProps) {
+  const formatter = useFormatter();
+  const { formatCount, formatNumber } = formatter;
+  const duplicateCount = rows.filter(({ status }) => status === 'duplicate').length;
+  const defaultMessages = DEFAULT_VALUE_TEXTS.flatMap(([notice, text]) => {
+    const rowCount = plan.rows.filter(({ notices }) => notices.includes(notice)).length;
+    return rowCount > 0 ? [`${formatCount(rowCount, 'row has', 'rows have')} ${text}.`] : [];
+  });
+
+  return (
+    <>
+      {plan.exceededLimit && (
+        <Banner tone="expired" icon="alert-circle" message={LIMIT_MESSAGES[plan.exceededLimit]} />
+      )}
+      <RowGroup>
+        <ListRow
+          leading={<ArtworkTile artworkId={fileName ? 'page-facing-up' : 'clipboard'} />}
+          title={`${formatNumber(plan.rows.length)} of ${formatCount(rows.length, 'row')} to import`}
+          subtitle={fileName ?? 'Your list'}
+        />
+        {describeAdditions(plan, formatter).map(({ title, nameList }) => (
+          <ListRow key={title} icon="add-circle-outline" title={title} subtitle={nameList} />
+        ))}
+      </RowGroup>
+      {duplicateCount > 0 && (
+        <Banner
+          tone="expiring"
+          icon="copy-outline"
+          message={`${formatCount(duplicateCount, 'row is', 'rows are')} already in the freezer. Tick a row to add it again.`}
+        />
+      )}
+      {defaultMessages.length > 0 && (
+        <Banner icon="information-circle" message={defaultMessages.join(' ')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { ImportProgressBanner } from '@/components/import/ImportProgressBanner';
+import { BottomActionBar } from '@/components/ui/BottomActionBar';
+import { Button } from '@/components/ui/Button';
+import { closeRoute } from '@/components/ui/closeRoute';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { useImportProgress } from '@/hooks/import/useImportProgress';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useHousehold } from '@/hooks/useHousehold';
+
+export function ProgressStep({ itemCount }: { itemCount: number }) {
+  const { formatCount } = useFormatter();
+  const isPending = useImportProgress() !== null;
+  const hasRefusedRows = useHousehold((state) =>
+    state.failedEdits.some(({ mutation }) => mutation.type === 'importItems'),
+  );
+  const items = formatCount(itemCount, 'item');
+
+  return (
+    <ScrollScreen
+      header={<StackHeader title="Import a list" leading="close" />}
+      footer={
+        <BottomActionBar>
+          <Button label="Done" onPress={closeRoute} />
+        </BottomActionBar>
+      }
+    >
+      {hasRefusedRows ? (
+        <EmptyState
+          artworkId="warning"
+          title="Some rows weren’t saved"
+          message="They are kept with your unsaved changes, where you can try them again."
+        />
+      ) : (
+        <EmptyState
+          artworkId={isPending ? 'cloud-with-snow' : 'party-popper'}
+          title={isPending ? `${items} saved on this phone` : `${items} imported`}
+          message={
+            isPending
+              ? 'You can close this. Syncing carries on, also after a restart.'
+              : 'Everyone in your household has the same list now.'
+          }
+        />
+      )}
+      <ImportProgressBanner />
+    </ScrollScreen>
+  );
+}
