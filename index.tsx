@@ -7,6 +7,7 @@ import { App } from '@/App';
 import { createAuthPersistence } from '@/lib/firebase/createAuthPersistence';
 import { createFirebaseBackend } from '@/lib/firebase/createFirebaseBackend';
 import { initializeFirebase } from '@/lib/firebase/initializeFirebase';
+import { deviceFileTransfer } from '@/lib/services/deviceFileTransfer';
 import { netInfoConnectivity } from '@/lib/services/netInfoConnectivity';
 import { parseBuildSettings } from '@/lib/services/parseBuildSettings';
 import type { Services } from '@/lib/services/Services';
@@ -28,6 +29,7 @@ const services: Services = {
   clock: { getTime: Date.now },
   createId: randomUUID,
   billing: unavailableBilling,
+  fileTransfer: deviceFileTransfer,
   legalLinks,
 };
 const session = createSession(services);

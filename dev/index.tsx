@@ -5,6 +5,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { BackHandler, Platform } from 'react-native';
 
 import { App } from '@/App';
+import { browserFileTransfer } from '@/dev/browserFileTransfer';
 import { connectEmulators } from '@/dev/connectEmulators';
 import { consoleCrashReporter } from '@/dev/consoleCrashReporter';
 import { FIREBASE_OPTIONS, getEmulatorPorts, LOOPBACK_HOST } from '@/dev/emulatorSettings';
@@ -12,11 +13,11 @@ import { SAMPLE_LEGAL_LINKS } from '@/dev/sampleLegalLinks';
 import { createAuthPersistence } from '@/lib/firebase/createAuthPersistence';
 import { createFirebaseBackend } from '@/lib/firebase/createFirebaseBackend';
 import { initializeFirebase } from '@/lib/firebase/initializeFirebase';
+import { deviceFileTransfer } from '@/lib/services/deviceFileTransfer';
 import { netInfoConnectivity } from '@/lib/services/netInfoConnectivity';
 import type { Services } from '@/lib/services/Services';
 import { unavailableBilling } from '@/lib/services/unavailableBilling';
 import { createSession } from '@/lib/session/createSession';
-import { createFakeFileTransfer } from '@/test/fakes/createFakeFileTransfer';
 import { createFakeReminderScheduler } from '@/test/fakes/createFakeReminderScheduler';
 
 const isBrowser = Platform.OS === 'web';
@@ -40,7 +41,7 @@ const services: Services = {
   reminderScheduler: createFakeReminderScheduler(),
   billing: unavailableBilling,
   crashReporter: consoleCrashReporter,
-  fileTransfer: createFakeFileTransfer(),
+  fileTransfer: isBrowser ? browserFileTransfer : deviceFileTransfer,
   legalLinks: SAMPLE_LEGAL_LINKS,
 };
 const session = createSession(services);
