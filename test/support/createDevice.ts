@@ -71,8 +71,6 @@ export async function createDevice({ account, time, services: overrides }: Devic
   let appProcess = await startProcess();
 
   async function stopProcess(): Promise<void> {
-    // Starts are counted: one by startProcess, and one by AppProvider if the app was rendered.
-    await appProcess.session.stop();
     await appProcess.session.stop();
     await deleteApp(appProcess.app);
   }

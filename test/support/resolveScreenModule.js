@@ -7,9 +7,16 @@ const resolveReactNativeModule = require(reactNativeResolverPath);
 // Native build, which alone exports getReactNativePersistence. firebase-admin loads uuid and jose.
 const NODE_BUILD_PATTERN = /^(firebase\/|@firebase\/(?!auth$)|uuid$|jose$)/;
 
+// As in Metro, this package resolves to its source, in which Babel can find the worklets.
+const SOURCE_BUILD_PATTERN = /^react-native-gesture-handler(\/ReanimatedSwipeable)?$/;
+
 module.exports = (request, options) => {
   if (NODE_BUILD_PATTERN.test(request)) {
     return options.defaultResolver(request, { ...options, conditions: ['node', 'require'] });
+  }
+  if (SOURCE_BUILD_PATTERN.test(request)) {
+    const packageFilter = (manifest) => ({ ...manifest, main: manifest['react-native'] });
+    return options.defaultResolver(request, { ...options, packageFilter });
   }
   return resolveWorkletsModule(request, {
     ...options,
