@@ -16,7 +16,7 @@ export default function DisplayNameScreen() {
       hint="The others see this name in Members and History."
       initialName={displayName}
       nameSchema={displayNameSchema}
-      onSave={(name, showError) => runRequest(() => session.updateDisplayName(name), showError)}
+      onSave={({ name, showError }) => runRequest(() => session.updateDisplayName(name), showError)}
     />
   );
 }

@@ -13,8 +13,8 @@ export default function HouseholdNameScreen() {
       label="Household name"
       initialName={householdName}
       nameSchema={householdNameSchema}
-      onSave={(name, onRejection) =>
-        runCommands([{ type: 'editHousehold', arguments: { name } }], { onRejection })
+      onSave={({ name, showError }) =>
+        runCommands([{ type: 'editHousehold', arguments: { name } }], { onRejection: showError })
       }
     />
   );

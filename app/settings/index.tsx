@@ -1,6 +1,7 @@
 import { useRefreshControl } from '@/components/household/hooks/useRefreshControl';
 import { AboutSection } from '@/components/settings/AboutSection';
 import { AccountSection } from '@/components/settings/AccountSection';
+import { DataSection } from '@/components/settings/DataSection';
 import { HouseholdSection } from '@/components/settings/HouseholdSection';
 import { MembersSection } from '@/components/settings/MembersSection';
 import { ProfileCard } from '@/components/settings/ProfileCard';
@@ -15,6 +16,7 @@ export default function SettingsScreen() {
       <ProfileCard />
       <HouseholdSection />
       <MembersSection />
+      <DataSection />
       <AboutSection />
       <AccountSection />
     </ScrollScreen>

@@ -31,6 +31,7 @@ const MODAL_ROUTES = [
   'stock-rules/new',
   'stock-rules/[id]',
   'freezers/name',
+  'freezers/compartment',
   'import',
   'paywall',
   'settings/household-name',

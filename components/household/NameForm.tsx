@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -9,6 +10,14 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { useDiscardGuard } from '@/components/ui/hooks/useDiscardGuard';
 import { StackHeader } from '@/components/ui/StackHeader';
 
+interface NameSubmission {
+  name: string;
+  /** The name that the form opened with. */
+  previousName: string;
+  /** Puts a message under the field. */
+  showError: (message: string) => void;
+}
+
 interface NameFormProps {
   title: string;
   label: string;
@@ -16,12 +25,13 @@ interface NameFormProps {
   placeholder?: string;
   initialName: string;
   nameSchema: z.ZodString;
-  /** Resolves with whether the name was saved. `showError` puts a message under the field. */
-  onSave: (name: string, showError: (message: string) => void) => Promise<boolean>;
+  /** Resolves with whether the name was saved. */
+  onSave: (submission: NameSubmission) => Promise<boolean>;
 }
 
 /** A modal route that edits one name. */
 export function NameForm({ title, initialName, nameSchema, onSave, ...fieldProps }: NameFormProps) {
+  const [previousName] = useState(initialName);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(z.object({ name: nameSchema })),
     defaultValues: { name: initialName },
@@ -29,7 +39,11 @@ export function NameForm({ title, initialName, nameSchema, onSave, ...fieldProps
   const leaveWithoutAsking = useDiscardGuard(formState.isDirty);
 
   const submitForm = handleSubmit(async ({ name }) => {
-    const isSaved = await onSave(name, (message) => setError('name', { message }));
+    const isSaved = await onSave({
+      name,
+      previousName,
+      showError: (message) => setError('name', { message }),
+    });
     if (isSaved) leaveWithoutAsking();
   });
 
