@@ -1,51 +1,52 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 
-import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
-import { Badge } from '@/components/ui/Badge';
+import { useMealStage } from '@/components/meals/hooks/useMealStage';
+import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHousehold, useRecords } from '@/hooks/useHousehold';
 import { useToday } from '@/hooks/useTime';
-import { getMealTitle } from '@/lib/domain/getMealTitle';
 import { formatMealTime } from '@/lib/domain/meals/mealText';
-import { listPlannedUses } from '@/lib/domain/plannedQuantities';
+import { listPlannedUses, type PlannedUse } from '@/lib/domain/plannedQuantities';
 import { sumQuantities } from '@/lib/domain/quantity';
 
-/** The meals that reserve an item, and a row that plans what is still free. */
+/** The meals that reserve an item. Renders nothing when there are none. */
 export function PlannedMealsSection({ itemId }: { itemId: string }) {
-  const formatter = useFormatter();
-  const today = useToday();
-  const openForm = useOpenForm();
+  const { formatNumber, formatQuantity } = useFormatter();
   const mealPlans = useRecords('mealPlans');
-  const stockQuantity = useHousehold((state) => state.data.items.get(itemId)?.quantity ?? 0);
+  const item = useHousehold((state) => state.data.items.get(itemId));
   const uses = useMemo(() => listPlannedUses(mealPlans.values(), itemId), [mealPlans, itemId]);
-  const hasFreeQuantity = sumQuantities(uses.map(({ line }) => line.quantity)) < stockQuantity;
+  if (!item || uses.length === 0) return null;
 
+  const plannedQuantity = sumQuantities(uses.map(({ line }) => line.quantity));
   return (
-    <Section title="Planned">
+    <Section
+      title="Planned"
+      detail={`${formatNumber(plannedQuantity)} of ${formatQuantity(item.quantity, item.unit)}`}
+    >
       <RowGroup>
-        {uses.map(({ mealPlan, line }) => (
-          <ListRow
-            key={mealPlan.id}
-            icon="calendar-outline"
-            title={getMealTitle(mealPlan)}
-            subtitle={`${formatMealTime(mealPlan, today, formatter)} · ${formatter.formatQuantity(line.quantity, line.unit)}`}
-            trailing={mealPlan.taken_out_at !== null && <Badge label="Thawing" tone="primary" />}
-            hasChevron
-            onPress={() => router.navigate(`/meals/${mealPlan.id}`)}
-          />
+        {uses.map((use) => (
+          <PlannedUseRow key={use.mealPlan.id} {...use} />
         ))}
-        {hasFreeQuantity && (
-          <ListRow
-            icon="add-circle-outline"
-            title={uses.length > 0 ? 'Plan another meal' : 'Plan a meal with this'}
-            onPress={() => openForm({ pathname: '/meals/new', params: { itemId } })}
-          />
-        )}
       </RowGroup>
     </Section>
+  );
+}
+
+function PlannedUseRow({ mealPlan, line }: PlannedUse) {
+  const formatter = useFormatter();
+  const today = useToday();
+  const { stageText } = useMealStage(mealPlan);
+
+  return (
+    <ListRow
+      leading={<IconTile icon="calendar" />}
+      title={formatMealTime(mealPlan, today, formatter)}
+      subtitle={`${formatter.formatQuantity(line.quantity, line.unit)} · ${stageText}`}
+      onPress={() => router.navigate(`/meals/${mealPlan.id}`)}
+    />
   );
 }

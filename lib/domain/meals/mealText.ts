@@ -29,13 +29,14 @@ export function formatDayAndTime(time: Date, today: string, formatter: Formatter
   return `${day} at ${formatter.formatDate(time, 'time')}`;
 }
 
-/** Returns "Tomorrow, dinner". */
+/** Returns "Dinner tomorrow" or "Lunch on Thursday 14 Jan". */
 export function formatMealTime(
   { date, slot }: Pick<MealPlan, 'date' | 'slot'>,
   today: string,
   formatter: Formatter,
 ): string {
-  return `${formatDay(date, today, formatter)}, ${MEAL_SLOT_LABELS[slot].toLowerCase()}`;
+  const day = formatInlineDay(date, today, formatter);
+  return `${MEAL_SLOT_LABELS[slot]} ${isAdjacentDay(date, today) ? day : `on ${day}`}`;
 }
 
 /** Returns "Lunch · 1 pack Prawns, 1 pack Peas", without a lone food that the title names. */

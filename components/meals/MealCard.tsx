@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FoodTypeTile } from '@/components/meals/FoodTypeTile';
+import { useMealActions } from '@/components/meals/hooks/useMealActions';
+import { useMealStage } from '@/components/meals/hooks/useMealStage';
+import { MealStageBanner } from '@/components/meals/MealStageBanner';
+import { Badge } from '@/components/ui/Badge';
+import type { LabeledAction } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { RADII, SPACING } from '@/constants/theme';
+import { useFormatter } from '@/hooks/useFormatter';
+import { getMealTitle } from '@/lib/domain/getMealTitle';
+import type { MealStage } from '@/lib/domain/meals/mealStage';
+import { formatMealSummary } from '@/lib/domain/meals/mealText';
+import type { MealPlan } from '@/lib/domain/records/mealPlan';
+
+const TILE_SIZE = 54;
+
+export const MealCard = memo(function MealCard({ mealPlan }: { mealPlan: MealPlan }) {
+  const formatter = useFormatter();
+  const { stage, stageText } = useMealStage(mealPlan);
+  const { cookMeal, setThawing, freezeLeftovers } = useMealActions();
+  const title = getMealTitle(mealPlan);
+
+  const takeOutAction = { label: 'Taken out', onPress: () => setThawing(mealPlan, true) };
+  const cookAction = { label: 'Mark cooked', onPress: () => cookMeal(mealPlan) };
+  const actionsByStage: Partial<Record<MealStage, LabeledAction>> = {
+    takeOutToday: takeOutAction,
+    takeOutNow: takeOutAction,
+    thawing: cookAction,
+    overdue: cookAction,
+    cooked: { label: 'Freeze leftovers', onPress: () => freezeLeftovers(mealPlan) },
+  };
+  const action = actionsByStage[stage];
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <ListRow
+          leading={<FoodTypeTile foodTypeId={mealPlan.lines[0]?.food_type_id} size={TILE_SIZE} />}
+          title={title}
+          subtitle={formatMealSummary(mealPlan, formatter)}
+          trailing={stage === 'cancelled' && <Badge label={stageText} />}
+          hasChevron
+          onPress={() => router.navigate(`/meals/${mealPlan.id}`)}
+        />
+      </View>
+      {action && (
+        <MealStageBanner
+          mealPlan={mealPlan}
+          size="compact"
+          action={{ ...action, accessibilityLabel: `${action.label}: ${title}` }}
+          style={styles.banner}
+        />
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, paddingVertical: SPACING.xs },
+  row: { overflow: 'hidden', borderRadius: RADII.card },
+  banner: { marginHorizontal: SPACING.md, marginTop: 2, marginBottom: SPACING.sm },
+});
