@@ -1,0 +1,122 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import { formatAmountShortcut } from '@/components/inventory/amountLabels';
+import { AppText } from '@/components/ui/AppText';
+import { ArtworkTile } from '@/components/ui/ArtworkTile';
+import { BottomActionBar } from '@/components/ui/BottomActionBar';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { useDiscardGuard } from '@/components/ui/hooks/useDiscardGuard';
+import { QuantityStepper } from '@/components/ui/QuantityStepper';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { SPACING } from '@/constants/theme';
+import { useFormatter } from '@/hooks/useFormatter';
+import { getUnitLabel } from '@/lib/domain/createFormatter';
+import { createAmountInputSchema, listAmountShortcuts } from '@/lib/domain/inventory/amounts';
+import type { InventoryEntry } from '@/lib/domain/inventoryEntries';
+import { parseDecimal } from '@/lib/domain/parseDecimal';
+import { stepQuantity, subtractQuantities } from '@/lib/domain/quantity';
+
+interface AmountFormProps {
+  entry: InventoryEntry;
+  /** The title, and the label of the button that saves. */
+  actionLabel: string;
+  /** Resolves with whether the change was saved. */
+  onSave: (quantity: number) => Promise<boolean>;
+  children?: ReactNode;
+}
+
+/** A modal route that asks for all or part of an item. */
+export function AmountForm({ entry, actionLabel, onSave, children }: AmountFormProps) {
+  const { item, foodType, name } = entry;
+  const formatter = useFormatter();
+  const { formatDecimalInput, formatQuantity } = formatter;
+  const stockText = formatQuantity(item.quantity, item.unit);
+  const shortcuts = listAmountShortcuts(item);
+  const smallestQuantity = Math.min(...shortcuts.map((shortcut) => shortcut.quantity));
+
+  const amountSchema = createAmountInputSchema(item.quantity, `You only have ${stockText}.`);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(z.object({ amount: amountSchema })),
+    defaultValues: { amount: formatDecimalInput(smallestQuantity) },
+  });
+  const { field, fieldState } = useController({ control, name: 'amount' });
+  const leaveWithoutAsking = useDiscardGuard(formState.isDirty);
+
+  const quantity = parseDecimal(field.value) ?? 0;
+  const remainingQuantity = Math.max(subtractQuantities(item.quantity, quantity), 0);
+
+  function setQuantity(nextQuantity: number): void {
+    field.onChange(formatDecimalInput(Math.min(nextQuantity, item.quantity)));
+  }
+
+  const submitForm = handleSubmit(async ({ amount }) => {
+    if (await onSave(amount)) leaveWithoutAsking();
+  });
+
+  return (
+    <FormScreen
+      header={<StackHeader title={actionLabel} leading="close" />}
+      footer={
+        <BottomActionBar>
+          <Button label={actionLabel} onPress={submitForm} />
+        </BottomActionBar>
+      }
+    >
+      <Card>
+        <View style={styles.item}>
+          <ArtworkTile artworkId={foodType.artwork_id} category={foodType.category} />
+          <View style={styles.itemTexts}>
+            <AppText variant="bodyStrong">{name}</AppText>
+            <AppText variant="caption" tone="secondary">
+              {`${stockText} now · ${formatQuantity(remainingQuantity, item.unit)} will stay`}
+            </AppText>
+          </View>
+        </View>
+        <View>
+          <AppText variant="label" tone="secondary" align="center">
+            {`Amount in ${getUnitLabel(item.unit, 0)}`}
+          </AppText>
+          <QuantityStepper
+            label="Amount"
+            value={field.value}
+            onChangeText={field.onChange}
+            onDecrement={() => setQuantity(stepQuantity(quantity, item.unit, -1))}
+            onIncrement={() => setQuantity(stepQuantity(quantity, item.unit, 1))}
+            canDecrement={stepQuantity(quantity, item.unit, -1) < quantity}
+            canIncrement={quantity < item.quantity}
+            error={fieldState.error?.message}
+          />
+        </View>
+        <View style={styles.shortcuts}>
+          {shortcuts.map((shortcut) => (
+            <Chip
+              key={shortcut.kind}
+              label={formatAmountShortcut(shortcut, item.unit, formatter)}
+              isSelected={shortcut.quantity === quantity}
+              onPress={() => setQuantity(shortcut.quantity)}
+            />
+          ))}
+        </View>
+      </Card>
+      {children}
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  itemTexts: { flex: 1 },
+  shortcuts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.sm,
+  },
+});

@@ -1,0 +1,12 @@
+import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
+import { usePreference } from '@/hooks/usePreference';
+import type { Freezer } from '@/lib/domain/records/freezer';
+
+/** The form starts at the last location, unless that is outside the `freezer` on screen. */
+export function useAddItem(freezer: Freezer | null): () => void {
+  const openForm = useOpenForm();
+  const lastLocation = usePreference('lastLocation');
+  const params =
+    freezer && freezer.id !== lastLocation?.freezer_id ? { freezerId: freezer.id } : {};
+  return () => openForm({ pathname: '/items/new', params });
+}

@@ -1,0 +1,49 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
+import { BackHandler } from 'react-native';
+
+import type { InventoryEntry } from '@/lib/domain/inventoryEntries';
+
+export type ItemSelection = ReturnType<typeof useItemSelection>;
+
+/** The selection mode of the list. A selection outlasts a change of filter or freezer. */
+export function useItemSelection(allEntries: readonly InventoryEntry[]) {
+  // Null outside the selection mode.
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+  const isActive = selectedIds !== null;
+
+  /** Also starts the selection mode, for which `entries` may be empty. */
+  const setSelected = useCallback((entries: readonly InventoryEntry[], isSelected: boolean) => {
+    setSelectedIds((currentIds) => {
+      const nextIds = new Set(currentIds);
+      for (const { item } of entries) {
+        if (isSelected) nextIds.add(item.id);
+        else nextIds.delete(item.id);
+      }
+      return nextIds;
+    });
+  }, []);
+  const endSelection = useCallback(() => setSelectedIds(null), []);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isActive) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        endSelection();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isActive, endSelection]),
+  );
+
+  return useMemo(
+    () => ({
+      isActive,
+      selectedEntries: selectedIds ? allEntries.filter(({ item }) => selectedIds.has(item.id)) : [],
+      isSelected: ({ item }: InventoryEntry) => selectedIds?.has(item.id) ?? false,
+      setSelected,
+      endSelection,
+    }),
+    [allEntries, selectedIds, isActive, setSelected, endSelection],
+  );
+}
