@@ -1,3 +1,4 @@
+import { useRequestWithToast } from '@/components/auth/hooks/useRequestWithToast';
 import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -7,6 +8,7 @@ import { useExportInventory } from '@/hooks/useExportInventory';
 export function DataSection() {
   const openForm = useOpenForm();
   const exportInventory = useExportInventory();
+  const runRequest = useRequestWithToast();
 
   return (
     <Section title="Your list">
@@ -21,7 +23,7 @@ export function DataSection() {
           icon="share-outline"
           title="Export inventory"
           subtitle="As a CSV file"
-          onPress={exportInventory}
+          onPress={() => runRequest(exportInventory)}
         />
       </RowGroup>
     </Section>
