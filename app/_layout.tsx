@@ -1,3 +1,7 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+
+import { HouseholdEffects } from '@/components/app/HouseholdEffects';
 import { RootNavigator } from '@/components/app/RootNavigator';
 import { useAppFonts } from '@/components/ui/hooks/useAppFonts';
 import { UiProvider } from '@/components/ui/UiProvider';
@@ -6,15 +10,22 @@ import { useSessionState } from '@/hooks/useSession';
 /** A link or a notification that opens a stack screen from a cold start has the tabs behind it. */
 export const unstable_settings = { anchor: '(tabs)' };
 
+void SplashScreen.preventAutoHideAsync();
+
 export default function RootLayout() {
   const areFontsReady = useAppFonts();
   const { status } = useSessionState();
+  const isReady = areFontsReady && status !== 'starting';
 
-  // The splash screen stays until a navigator mounts.
-  if (!areFontsReady || status === 'starting') return null;
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
   return (
     <UiProvider>
       <RootNavigator />
+      {status === 'inHousehold' && <HouseholdEffects />}
     </UiProvider>
   );
 }

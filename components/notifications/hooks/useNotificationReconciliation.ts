@@ -1,0 +1,41 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
+
+import { useHouseholdClient } from '@/hooks/useHousehold';
+import { usePreferencesStore } from '@/hooks/usePreference';
+import { useReconcileNotifications } from '@/hooks/useReconcileNotifications';
+
+/** Lets a save paint first, and merges the steps of an import or a pull. */
+const DEBOUNCE_MS = 400;
+const MAX_DELAY_MS = 3000;
+
+/** Subscribes to the stores directly, so that an edit renders nothing here. */
+export function useNotificationReconciliation(): void {
+  const { store } = useHouseholdClient();
+  const preferencesStore = usePreferencesStore();
+  const reconcileNotifications = useReconcileNotifications();
+  const reconcileLater = useDebouncedCallback(reconcileNotifications, DEBOUNCE_MS, {
+    maxWait: MAX_DELAY_MS,
+  });
+
+  useEffect(() => {
+    const unsubscribeFromHousehold = store.subscribe((state, previous) => {
+      if (state.data !== previous.data || state.isLoaded !== previous.isLoaded) reconcileLater();
+    });
+    const unsubscribeFromPreferences = preferencesStore.subscribe(() => reconcileLater());
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      reconcileLater();
+      // Timers stop in the background.
+      if (appState !== 'active') reconcileLater.flush();
+    });
+    reconcileLater();
+
+    return () => {
+      unsubscribeFromHousehold();
+      unsubscribeFromPreferences();
+      appStateSubscription.remove();
+      reconcileLater.cancel();
+    };
+  }, [store, preferencesStore, reconcileLater]);
+}

@@ -1,0 +1,29 @@
+import { createFormatter } from '@/lib/domain/createFormatter';
+import {
+  type NotificationServices,
+  reconcileNotifications,
+} from '@/lib/notifications/reconcileNotifications';
+import { createPreferencesStore } from '@/lib/preferences/createPreferencesStore';
+import type { Session } from '@/lib/session/Session';
+
+/** Syncs and reconciles without a screen. The app can be using `session` at the same time. */
+export async function refreshNotifications(
+  services: NotificationServices,
+  session: Session,
+  locale: string,
+): Promise<void> {
+  await session.start();
+  try {
+    const sessionState = session.store.getState();
+    if (sessionState.status !== 'inHousehold') return;
+
+    const { householdClient } = sessionState;
+    await householdClient.synchronize();
+    const preferencesStore = createPreferencesStore(services, householdClient);
+    await preferencesStore.getState().loadPreferences();
+    const formatter = createFormatter(locale, householdClient.store.getState().household.currency);
+    await reconcileNotifications({ services, householdClient, preferencesStore, formatter });
+  } finally {
+    await session.stop();
+  }
+}
