@@ -67,7 +67,7 @@ function parseValues(values: RowValues, reader: CellReader, today: string): Pars
   if (frozen && frozen.date > today) notices.push('futureDate');
 
   return {
-    name: validateValue('name', foodNameSchema, name.replace(/\s*[\n\t]\s*/g, ' ')),
+    name: validateValue('name', foodNameSchema, name.replace(/[\n\t]+/g, ' ')),
     quantity,
     unit: amount.unit,
     unitPrice: price

@@ -37,7 +37,7 @@ export function parseTable(source: string): { table: ImportTable } | { problem: 
   if (source.length > LIMITS.importByteCount) return { problem: { code: 'tooLarge' } };
   if (BINARY_PATTERN.test(source)) return { problem: { code: 'notUtf8' } };
 
-  const text = source.replace(INVISIBLE_PATTERN, '').replace(/\r\n?/g, '\n');
+  const text = source.replace(INVISIBLE_PATTERN, '').replace(/\r\n?/g, '\n').trimEnd();
   const { delimiter, headerIndex } = detectLayout(text);
   const allRows =
     delimiter === null
