@@ -45,6 +45,11 @@ export interface HouseholdClient {
   synchronize(): Promise<void>;
   retryFailedEdit(mutationId: string): Promise<EnqueueResult>;
   discardFailedEdit(mutationId: string): Promise<void>;
+  /**
+   * Runs tasks one at a time. A task is skipped once the client has stopped, and the household's
+   * data is cleared only after the running one. A task must not wait for the session.
+   */
+  runExclusive(task: () => Promise<void>): Promise<void>;
   /** Returns a storage key that is removed together with this household's local copy. */
   getStorageKey(name: string): string;
 }

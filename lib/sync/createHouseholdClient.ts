@@ -9,6 +9,7 @@ import {
 import { getErrorReason } from '@/lib/services/BackendError';
 import type { Services, Unsubscribe } from '@/lib/services/Services';
 import { calculateRetryTime } from '@/lib/sync/calculateRetryTime';
+import { createSerialExecutor } from '@/lib/sync/createSerialExecutor';
 import type { EnqueueResult, HouseholdClient } from '@/lib/sync/HouseholdClient';
 import { HouseholdPublisher } from '@/lib/sync/HouseholdPublisher';
 import type { Membership } from '@/lib/sync/Membership';
@@ -50,7 +51,9 @@ export function createHouseholdClient(
   const publisher = new HouseholdPublisher(initialMembership);
   const { store } = publisher;
   const replica = new Replica(services, publisher);
+  const runTask = createSerialExecutor();
 
+  let isStopped = false;
   let isConnected = true;
   let isServerReachable = true;
   /** The household as it was when the server last refused a write for lack of a subscription. */
@@ -162,6 +165,7 @@ export function createHouseholdClient(
       return saveCommands([failedEdit.mutation], editedAt, mutationId);
     },
     discardFailedEdit: (mutationId) => replica.removeFailedEdit(mutationId).catch(reportError),
+    runExclusive: (task) => runTask(async () => (isStopped ? undefined : task())),
     getStorageKey: (name) => `${getHouseholdPrefix(userId, householdId)}${name}`,
     setMembership(membership) {
       const wasPaused = store.getState().isQueuePaused;
@@ -171,8 +175,9 @@ export function createHouseholdClient(
     },
     stop() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
+      isStopped = true;
       loop.stop();
-      return replica.close();
+      return runTask(() => replica.close());
     },
   };
 }
