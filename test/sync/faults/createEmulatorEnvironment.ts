@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { deleteApp } from 'firebase/app';
+import { inMemoryPersistence } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore';
+import { setLogLevel as setLiteLogLevel } from 'firebase/firestore/lite';
+
+import { connectEmulators } from '@/dev/connectEmulators';
+import { getPortOffset } from '@/dev/emulatorEnvironment';
+import { FIREBASE_OPTIONS, getEmulatorPorts, LOOPBACK_HOST } from '@/dev/emulatorSettings';
+import { callFunctionAs } from '@/dev/seed/accounts';
+import { readHousehold, readRecords, updateHousehold, writeRecords } from '@/dev/seed/households';
+import { createFirebaseBackend } from '@/lib/firebase/createFirebaseBackend';
+import { initializeFirebase } from '@/lib/firebase/initializeFirebase';
+import { createTestHousehold, createTestMember } from '@/test/support/createTestHousehold';
+import { createInitialRecords } from '@/test/sync/faults/createInitialRecords';
+
+const TICK_MS = 20;
+
+// The SDKs log each denied or conflicting request, and the scenarios cause many.
+setLogLevel('silent');
+setLiteLogLevel('silent');
+
+/** The Firebase SDKs, the security rules and the callables, on real time. */
+export async function createEmulatorEnvironment() {
+  const { householdId, owner } = await createTestHousehold();
+  // Among hundreds of predefined foods, two devices would seldom pick the same one.
+  const predefinedFoods = await readRecords(householdId, 'foodTypes');
+  await writeRecords(householdId, {
+    foodTypes: predefinedFoods.map((food) => ({ ...food, is_deleted: true })),
+  });
+  await writeRecords(householdId, createInitialRecords());
+  const member = await createTestMember(householdId);
+  const apps = [];
+
+  return {
+    owner,
+    member,
+    tickMs: TICK_MS,
+    createBackend() {
+      const clients = initializeFirebase({
+        options: FIREBASE_OPTIONS,
+        appName: randomUUID(),
+        authPersistence: inMemoryPersistence,
+      });
+      connectEmulators(clients, LOOPBACK_HOST, getEmulatorPorts(getPortOffset()));
+      apps.push(clients.app);
+      return createFirebaseBackend(clients);
+    },
+    readHousehold: () => readHousehold(householdId),
+    readRecords: (name) => readRecords(householdId, name),
+    updateHousehold: (fields) => updateHousehold(householdId, fields),
+    removeMember: () => callFunctionAs(owner, 'removeMember', { userId: member.id }),
+    advanceTick: () => sleep(TICK_MS),
+    close: () => Promise.all(apps.map(deleteApp)),
+  };
+}

@@ -1,0 +1,195 @@
+import { addDays, getLocalDate } from '@/lib/domain/dates';
+import { createFoodReference } from '@/lib/mutations/commandBuilders';
+import { createEdit } from '@/lib/mutations/edits';
+import { buildItemFields, buildMealPlanFields } from '@/test/support/builders';
+
+// Few names and values, so that devices often collide.
+const NAMES = ['Peas', 'peas', 'Älgfärs', 'Soup', 'Top', 'Garage'];
+const QUANTITIES = [0.3, 1, 1, 2, 5];
+const UNITS = ['pack', 'pack', 'pack', 'kg'];
+
+/** Thrown when the view has no record for the command to act on. */
+class NoCandidateError extends Error {}
+
+function createContext(state, choices: number[], createId: () => string) {
+  let choiceIndex = 0;
+
+  function pick(candidates) {
+    if (candidates.length === 0) throw new NoCandidateError();
+    return candidates[choices[choiceIndex++ % choices.length] % candidates.length];
+  }
+  const listRecords = (name) =>
+    [...state.data[name].values()].sort((a, b) => (a.id < b.id ? -1 : 1));
+  const pickRecord = (name, filter = (_record) => true) => pick(listRecords(name).filter(filter));
+  const createFood = () => ({
+    id: createId(),
+    name: pick(NAMES),
+    storage_months: 3,
+    default_unit: 'pack',
+    category: 'other',
+  });
+  const pickFood = () =>
+    pick([true, false]) ? createFood() : createFoodReference(pickRecord('foodTypes'));
+  function pickLocation() {
+    const { id, compartments } = pickRecord('freezers');
+    return { freezer_id: id, compartment_id: pick([null, ...compartments.map((each) => each.id)]) };
+  }
+  function pickAmounts(quantities) {
+    const items = new Set([pickRecord('items'), pickRecord('items')].slice(pick([0, 1])));
+    return [...items].map(({ id, unit }) => ({ item_id: id, unit, quantity: pick(quantities) }));
+  }
+  const createItem = () => ({
+    id: createId(),
+    food: pickFood(),
+    fields: buildItemFields({ ...pickLocation(), quantity: pick(QUANTITIES), unit: pick(UNITS) }),
+  });
+  function pickCompartment() {
+    const freezer = pickRecord('freezers');
+    return { freezer, compartment: pick(freezer.compartments) };
+  }
+  const pickMeal = (isPlanned = true) =>
+    pickRecord('mealPlans', ({ status }) => (status === 'planned') === isPlanned);
+  const pickDate = () => addDays(getLocalDate(Date.now()), pick([3, 4, 9]));
+
+  return {
+    pick,
+    listRecords,
+    pickRecord,
+    createId,
+    createFood,
+    pickFood,
+    pickLocation,
+    pickAmounts,
+    createItem,
+    pickCompartment,
+    pickMeal,
+    pickDate,
+  };
+}
+
+const ARGUMENT_FACTORIES = {
+  addItem: ({ createItem }) => createItem(),
+  importItems: ({ createItem }) => ({ items: [createItem(), createItem()], row_count: 2 }),
+  editItem({ pick, pickRecord, pickFood, pickLocation }) {
+    const item = pickRecord('items');
+    const food = pickFood();
+    const fields = pick([
+      { note: pick(NAMES) },
+      { note: pick(NAMES), label: pick(NAMES) },
+      { note: pick(NAMES), quantity: pick(QUANTITIES) },
+      { unit: 'kg', quantity: pick(QUANTITIES) },
+      { food_type_id: food.id },
+      pickLocation(),
+    ]);
+    const edit = createEdit(item, fields);
+    return { item_id: item.id, unit: item.unit, edit, food: edit.next.food_type_id ? food : null };
+  },
+  removeItems: ({ pick, pickAmounts }) => ({
+    reason: pick(['taken_out', 'taken_out', 'discarded', 'deleted']),
+    amounts: pickAmounts([...QUANTITIES, null]),
+  }),
+  moveItems: ({ pickLocation, pickAmounts }) => ({
+    destination: pickLocation(),
+    amounts: pickAmounts([...QUANTITIES, null]),
+  }),
+  undoItemEvents: ({ pickRecord }) => ({
+    event_ids: [
+      pickRecord('itemEvents', ({ type }) => !['added', 'adjusted', 'cooked'].includes(type)).id,
+    ],
+  }),
+
+  createFoodType: ({ createFood }) => createFood(),
+  editFoodType({ pick, pickRecord }) {
+    const food = pickRecord('foodTypes');
+    const edit = createEdit(food, {
+      name: pick([food.name, ...NAMES]),
+      storage_months: pick([2, 6]),
+    });
+    return { food: createFoodReference(food), edit };
+  },
+  deleteFoodType: ({ pickRecord }) => ({
+    food_type_id: pickRecord('foodTypes', (food) => !food.is_predefined).id,
+  }),
+  resetFoodTypes: ({ listRecords }) => ({
+    food_type_ids: listRecords('foodTypes')
+      .map(({ id }) => id)
+      .slice(0, 30),
+  }),
+
+  createFreezer: ({ pick, createId }) => ({ id: createId(), name: pick(NAMES), compartments: [] }),
+  renameFreezer({ pick, pickRecord }) {
+    const freezer = pickRecord('freezers');
+    return { freezer_id: freezer.id, edit: createEdit(freezer, { name: pick(NAMES) }) };
+  },
+  reorderFreezers: ({ pickRecord }) => ({ freezer_ids: [pickRecord('freezers').id] }),
+  deleteFreezer: ({ pickRecord }) => ({ freezer_id: pickRecord('freezers').id }),
+  addCompartment: ({ pick, pickRecord, createId }) => ({
+    freezer_id: pickRecord('freezers').id,
+    compartment: { id: createId(), name: pick(NAMES) },
+  }),
+  renameCompartment({ pick, pickCompartment }) {
+    const { freezer, compartment } = pickCompartment();
+    const edit = createEdit(compartment, { name: pick(NAMES) });
+    return { freezer_id: freezer.id, compartment_id: compartment.id, edit };
+  },
+  reorderCompartments({ pickCompartment }) {
+    const { freezer, compartment } = pickCompartment();
+    return { freezer_id: freezer.id, compartment_ids: [compartment.id] };
+  },
+  deleteCompartment({ pickCompartment }) {
+    const { freezer, compartment } = pickCompartment();
+    return { freezer_id: freezer.id, compartment_id: compartment.id };
+  },
+
+  planMeal: ({ createId, pickAmounts, pickDate }) => ({
+    id: createId(),
+    fields: buildMealPlanFields({ date: pickDate() }),
+    lines: pickAmounts(QUANTITIES),
+  }),
+  editMeal({ pick, pickMeal, pickAmounts, pickDate }) {
+    const meal = pickMeal();
+    return {
+      meal_plan_id: meal.id,
+      edit: createEdit(meal, { date: pickDate(), lead_hours: pick([12, 24]) }),
+      line_edits: pickAmounts([...QUANTITIES, null]).map((amount) => ({
+        ...amount,
+        previous_quantity:
+          meal.lines.find((line) => line.item_id === amount.item_id)?.quantity ?? null,
+      })),
+    };
+  },
+  setMealThawing({ pickMeal }) {
+    const meal = pickMeal();
+    return { meal_plan_id: meal.id, is_thawing: meal.taken_out_at === null };
+  },
+  cookMeal: ({ pickMeal }) => ({ meal_plan_id: pickMeal().id }),
+  cancelMeal: ({ pickMeal }) => ({ meal_plan_id: pickMeal().id }),
+  reopenMeal: ({ pickMeal }) => ({ meal_plan_id: pickMeal(false).id }),
+  deleteMeal: ({ pickRecord }) => ({ meal_plan_id: pickRecord('mealPlans').id }),
+
+  createStockRule: ({ pick, pickFood, createId }) => ({
+    id: createId(),
+    food: pickFood(),
+    fields: { min_quantity: pick(QUANTITIES), unit: pick(UNITS) },
+  }),
+  editStockRule({ pick, pickRecord }) {
+    const { id, min_quantity, unit } = pickRecord('stockRules');
+    const next = { min_quantity: pick(QUANTITIES), unit: pick(UNITS) };
+    return { stock_rule_id: id, edit: { previous: { min_quantity, unit }, next } };
+  },
+  deleteStockRule: ({ pickRecord }) => ({ stock_rule_id: pickRecord('stockRules').id }),
+
+  editHousehold: ({ pick }) => pick([{ name: pick(NAMES) }, { currency: pick(['EUR', 'NOK']) }]),
+};
+
+export const GENERATED_COMMAND_TYPES = Object.keys(ARGUMENT_FACTORIES);
+
+/** Returns a command that a user could give in this view, or null. `choices` decide its details. */
+export function createRandomCommand(type: string, state, choices: number[], createId) {
+  try {
+    return { type, arguments: ARGUMENT_FACTORIES[type](createContext(state, choices, createId)) };
+  } catch (error) {
+    if (error instanceof NoCandidateError) return null;
+    throw error;
+  }
+}

@@ -1,0 +1,148 @@
+import { addMonths, getLocalDate, MILLISECONDS_PER_DAY } from '@/lib/domain/dates';
+import { decodeTable, encodeTable } from '@/lib/sync/storage/recordTable';
+import { buildItemEvent, buildMealPlan } from '@/test/support/builders';
+import { buildTakeOutCommand } from '@/test/sync/support/commands';
+import {
+  createFakeHousehold,
+  getItem,
+  restartOffline,
+} from '@/test/sync/support/createFakeHousehold';
+import { createLargeRecords } from '@/test/sync/support/createLargeRecords';
+
+const MEGABYTE = 1024 * 1024;
+
+const countBytes = (texts) => Buffer.byteLength([...texts].join(''));
+const getPastDate = (monthCount) => addMonths(getLocalDate(Date.now()), -monthCount);
+
+describe('opening', () => {
+  test('shows the items before it reads the history', async () => {
+    const { owner } = await createFakeHousehold({
+      itemEvents: [buildItemEvent({ occurred_at: Date.now() })],
+    });
+    await owner.restart();
+    const shownCounts = [];
+    owner.getClient().store.subscribe(({ isLoaded, isHistoryLoaded, data }) => {
+      if (isLoaded) shownCounts.push([data.items.size, data.itemEvents.size, isHistoryLoaded]);
+    });
+
+    await owner.synchronize();
+
+    expect(shownCounts).toEqual([
+      [1, 0, false],
+      [1, 1, true],
+    ]);
+  });
+
+  test.each(['copy/index', 'copy/1'])(
+    'reloads from the server and keeps the queue when %s is corrupt',
+    async (name) => {
+      const { owner, getServerItem } = await createFakeHousehold();
+      owner.setOnline(false);
+      await owner.enqueueCommands(buildTakeOutCommand());
+      await owner.kill();
+      owner.storage.entries.set(owner.storage.listKeys(name)[0], '{"format":1,"value":[]}');
+
+      owner.setOnline(true);
+      await owner.start();
+      await owner.synchronize();
+
+      expect([getItem(owner).quantity, getServerItem().quantity]).toEqual([4, 4]);
+      expect(owner.crashReporter.errors).toHaveLength(1);
+    },
+  );
+
+  test('is not loaded without a copy or a connection', async () => {
+    const { owner } = await createFakeHousehold();
+    await owner.storage.multiRemove(owner.storage.listKeys('/copy/'));
+
+    await restartOffline(owner);
+
+    expect(owner.getState()).toMatchObject({ isLoaded: false, isOffline: true });
+  });
+});
+
+describe('history', () => {
+  test('keeps the events of the last 13 months', async () => {
+    const itemEvents = [12, 13].map((monthCount) =>
+      buildItemEvent({
+        id: `${monthCount}`,
+        occurred_at: Date.parse(getPastDate(monthCount)) + MILLISECONDS_PER_DAY,
+      }),
+    );
+    const { owner } = await createFakeHousehold({ itemEvents });
+
+    owner.clock.offsetMs = 7 * MILLISECONDS_PER_DAY;
+    await restartOffline(owner);
+
+    expect([...owner.getState().data.itemEvents.keys()]).toEqual(['12']);
+  });
+
+  test('drops an older meal only if it is finished', async () => {
+    const mealPlans = ['planned', 'cooked', 'cancelled'].map((status) =>
+      buildMealPlan({ id: status, status, date: getPastDate(14) }),
+    );
+    const { owner } = await createFakeHousehold({ mealPlans });
+
+    await restartOffline(owner);
+
+    expect([...owner.getState().data.mealPlans.keys()]).toEqual(['planned']);
+  });
+});
+
+describe('at the limits', () => {
+  const records = createLargeRecords();
+
+  test("fits well inside Android's 6 MB, with no value near its 2 MB", async () => {
+    const { owner } = await createFakeHousehold(records);
+    const { entries } = owner.storage;
+
+    expect(countBytes([...entries].flat())).toBeLessThan(4.5 * MEGABYTE);
+    expect(Math.max(...[...entries.values()].map((value) => countBytes([value])))).toBeLessThan(
+      0.1 * MEGABYTE,
+    );
+  });
+
+  test('rewrites little for a take-out', async () => {
+    const { owner } = await createFakeHousehold(records);
+    owner.storage.writtenValues.length = 0;
+
+    await owner.enqueueCommands(buildTakeOutCommand(1, records.items[1].id));
+    await owner.synchronize();
+
+    expect(countBytes(owner.storage.writtenValues)).toBeLessThan(0.05 * MEGABYTE);
+  });
+
+  test('leaves no unused key behind', async () => {
+    const { owner } = await createFakeHousehold();
+    await owner.enqueueCommands(buildTakeOutCommand());
+    await owner.synchronize();
+    const keyCount = owner.storage.entries.size;
+
+    await owner.enqueueCommands(buildTakeOutCommand(), buildTakeOutCommand());
+    await owner.synchronize();
+
+    expect(owner.storage.entries.size).toBe(keyCount);
+  });
+});
+
+describe('the table encoding', () => {
+  test('restores nested, null and repeated values', () => {
+    const rows = [
+      { id: 'a', item: { note: null, quantity: 1 }, destination: null, lines: [] },
+      {
+        id: 'b',
+        item: { note: 'null', quantity: 1 },
+        destination: { id: 'a' },
+        lines: [{ id: 'a' }],
+      },
+    ];
+
+    expect(decodeTable(JSON.parse(JSON.stringify(encodeTable(rows))))).toEqual(rows);
+  });
+
+  test('refuses an index without a value', () => {
+    const table = { rowCount: 2, columns: { id: { values: ['a'], indexes: [0, 1] } } };
+
+    expect(() => decodeTable(table)).toThrow(RangeError);
+  });
+});
