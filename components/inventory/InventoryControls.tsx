@@ -4,6 +4,7 @@ import { ImportProgressBanner } from '@/components/import/ImportProgressBanner';
 import { FilterChips } from '@/components/inventory/FilterChips';
 import { ALL_FREEZERS } from '@/components/inventory/hooks/useInventoryFilters';
 import type { InventoryView } from '@/components/inventory/hooks/useInventoryView';
+import { TrialCountdown } from '@/components/subscription/TrialCountdown';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -25,6 +26,7 @@ export function InventoryControls({ view, onStartSelection }: InventoryControlsP
 
   return (
     <View style={styles.controls}>
+      <TrialCountdown />
       <ImportProgressBanner />
       {freezers.length > 1 && (
         <SegmentedControl

@@ -8,7 +8,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHouseholdClient } from '@/hooks/useHousehold';
 import { useToday } from '@/hooks/useTime';
-import { getMealTitle, MEAL_SLOT_LABELS } from '@/lib/domain/getMealTitle';
+import { getMealTitle } from '@/lib/domain/getMealTitle';
 import { type AmountShortcut, listAmountShortcuts } from '@/lib/domain/inventory/amounts';
 import {
   listAffectedMeals,
@@ -16,6 +16,7 @@ import {
   type Removal,
 } from '@/lib/domain/inventory/mealUsage';
 import type { InventoryEntry } from '@/lib/domain/inventoryEntries';
+import { formatMealTime } from '@/lib/domain/meals/mealText';
 import type { MealPlan } from '@/lib/domain/records/mealPlan';
 
 const MAX_LISTED_MEAL_COUNT = 4;
@@ -37,15 +38,12 @@ export function useItemQuestions() {
   return useMemo(() => {
     const listMealPlans = () => [...householdClient.store.getState().data.mealPlans.values()];
 
-    function formatMealTime({ date, slot }: MealPlan): string {
-      const day = formatter.formatRelativeDate(date, today, 'dayMonth');
-      return `${day}, ${MEAL_SLOT_LABELS[slot].toLowerCase()}`;
-    }
-
     function formatMealList(mealPlans: readonly MealPlan[]): string {
       const lines = mealPlans
         .slice(0, MAX_LISTED_MEAL_COUNT)
-        .map((mealPlan) => `${formatMealTime(mealPlan)}: ${getMealTitle(mealPlan)}`);
+        .map(
+          (mealPlan) => `${formatMealTime(mealPlan, today, formatter)}: ${getMealTitle(mealPlan)}`,
+        );
       const omittedCount = mealPlans.length - lines.length;
       if (omittedCount > 0) lines.push(`and ${formatter.formatCount(omittedCount, 'more meal')}`);
       return lines.join('\n');
@@ -60,7 +58,7 @@ export function useItemQuestions() {
         const mealOptions = uses.map(({ mealPlan, line }): ChoiceOption<MealPlan> => ({
           value: mealPlan,
           label: `Yes, for ${getMealTitle(mealPlan)}`,
-          subtitle: `${formatMealTime(mealPlan)} · ${formatter.formatQuantity(line.quantity, line.unit)}`,
+          subtitle: `${formatMealTime(mealPlan, today, formatter)} · ${formatter.formatQuantity(line.quantity, line.unit)}`,
           icon: 'calendar-outline',
         }));
         return choose<MealPlan | 'none'>({

@@ -13,8 +13,17 @@ export type InventoryRow =
   | { type: 'section'; key: string; section: InventorySection; isExpanded: boolean }
   | { type: 'item'; key: string; entry: InventoryEntry; isFirst: boolean; isLast: boolean };
 
+export function getSectionId(freezerId: string, compartmentId: string | null): string {
+  return `${freezerId}/${compartmentId ?? ''}`;
+}
+
 function createSection(freezer: Freezer, compartment: Compartment | null): InventorySection {
-  return { id: `${freezer.id}/${compartment?.id ?? ''}`, freezer, compartment, entries: [] };
+  return {
+    id: getSectionId(freezer.id, compartment?.id ?? null),
+    freezer,
+    compartment,
+    entries: [],
+  };
 }
 
 function createFreezerSections(freezer: Freezer) {
