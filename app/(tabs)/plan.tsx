@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { HouseholdLoadingState } from '@/components/household/HouseholdLoadingState';
 import { useSelectedWeek } from '@/components/meals/hooks/useSelectedWeek';
-import { OverdueMealsBanner } from '@/components/meals/OverdueMealsBanner';
-import { WeekAgenda } from '@/components/meals/WeekAgenda';
-import { WeekStrip } from '@/components/meals/WeekStrip';
+import { OverdueMealsBanner } from '@/components/meals/plan/OverdueMealsBanner';
+import { WeekAgenda } from '@/components/meals/plan/WeekAgenda';
+import { WeekStrip } from '@/components/meals/plan/WeekStrip';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';

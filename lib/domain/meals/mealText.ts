@@ -3,6 +3,7 @@ import { countDaysBetween, getLocalDate } from '@/lib/domain/dates';
 import { getMealTitle, MEAL_SLOT_LABELS } from '@/lib/domain/getMealTitle';
 import { formatLocation } from '@/lib/domain/locations';
 import type { HouseholdData } from '@/lib/domain/records/householdData';
+import type { Item } from '@/lib/domain/records/item';
 import type { MealLine, MealPlan } from '@/lib/domain/records/mealPlan';
 
 function isAdjacentDay(date: string, today: string): boolean {
@@ -63,4 +64,13 @@ export function formatLineLocations(
   }
   const [firstLocation = ''] = locations;
   return locations.size > 1 ? `${firstLocation} + ${locations.size - 1} more` : firstLocation;
+}
+
+/** Returns "2 packs free", "1 of 2 packs free" or "All planned". */
+export function formatFreeQuantity(item: Item, freeQuantity: number, formatter: Formatter): string {
+  if (freeQuantity === 0) return 'All planned';
+  const stockText = `${formatter.formatQuantity(item.quantity, item.unit)} free`;
+  return freeQuantity < item.quantity
+    ? `${formatter.formatNumber(freeQuantity)} of ${stockText}`
+    : stockText;
 }

@@ -17,7 +17,3 @@ export function formatMatches(matches: readonly RecipeMatch[], plannedFoodCount:
   }
   return `Uses ${plannedFoodCount === 2 ? 'both' : `all ${plannedFoodCount}`} planned foods`;
 }
-
-export function listSubstituteNotes(matches: readonly RecipeMatch[]): string[] {
-  return matches.flatMap((match) => match.substitute_note ?? []);
-}

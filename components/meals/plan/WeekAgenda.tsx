@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useRefreshControl } from '@/components/household/hooks/useRefreshControl';
-import { DaySection } from '@/components/meals/DaySection';
+import { DaySection } from '@/components/meals/plan/DaySection';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingAddButton';
 import { SPACING } from '@/constants/theme';
 import type { AgendaDay } from '@/lib/domain/meals/agenda';

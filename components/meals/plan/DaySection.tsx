@@ -1,6 +1,6 @@
 import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
-import { ExpiringItemSuggestion } from '@/components/meals/ExpiringItemSuggestion';
-import { MealCard } from '@/components/meals/MealCard';
+import { ExpiringItemSuggestion } from '@/components/meals/plan/ExpiringItemSuggestion';
+import { MealCard } from '@/components/meals/plan/MealCard';
 import { IconButton } from '@/components/ui/IconButton';
 import { Section } from '@/components/ui/Section';
 import { useFormatter } from '@/hooks/useFormatter';

@@ -1,0 +1,26 @@
+import { Artwork } from '@/components/ui/Artwork';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { CATEGORY_ARTWORK_IDS } from '@/constants/artwork';
+import { useRecords } from '@/hooks/useHousehold';
+import type { MealFood } from '@/lib/domain/recipes/recipeFoods';
+
+export function MealFoodChips({ foods }: { foods: MealFood[] }) {
+  const foodTypes = useRecords('foodTypes');
+
+  return (
+    <ChipRow>
+      {foods.map(({ foodTypeId, name }) => {
+        const { artwork_id, category = 'other' } = foodTypes.get(foodTypeId) ?? {};
+        const artworkId = artwork_id ?? CATEGORY_ARTWORK_IDS[category];
+        return (
+          <Chip
+            key={foodTypeId}
+            label={name}
+            leading={<Artwork artworkId={artworkId} size={20} />}
+          />
+        );
+      })}
+    </ChipRow>
+  );
+}
