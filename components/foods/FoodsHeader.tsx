@@ -1,0 +1,33 @@
+import { useResetFoods } from '@/components/foods/hooks/useResetFoods';
+import { IconButton } from '@/components/ui/IconButton';
+import { TabHeader } from '@/components/ui/TabHeader';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useRecords } from '@/hooks/useHousehold';
+import { filterFoodTypes } from '@/lib/domain/foods/filterFoodTypes';
+
+export function FoodsHeader() {
+  const { formatCount } = useFormatter();
+  const resetFoods = useResetFoods();
+  const foodTypes = [...useRecords('foodTypes').values()];
+  const customCount = filterFoodTypes(foodTypes, 'custom').length;
+  const changedCount = filterFoodTypes(foodTypes, 'changed').length;
+  const counts = [
+    formatCount(foodTypes.length, 'food'),
+    customCount > 0 && `${customCount} of your own`,
+    changedCount > 0 && `${changedCount} changed`,
+  ];
+
+  return (
+    <TabHeader
+      title="Foods"
+      subtitle={counts.filter(Boolean).join(' · ')}
+      actions={
+        <IconButton
+          icon="arrow-undo-outline"
+          label="Reset to defaults"
+          onPress={() => void resetFoods()}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { useWatch } from 'react-hook-form';
+
+import type { ItemForm } from '@/components/itemForm/hooks/useItemForm';
+import { Banner } from '@/components/ui/Banner';
+import { useFormatter } from '@/hooks/useFormatter';
+import { calculateFormAmounts } from '@/lib/domain/itemForm/calculateFormAmounts';
+import type { Item } from '@/lib/domain/records/item';
+import { calculateItemValue } from '@/lib/domain/value';
+
+/** Shows what a change of unit does to the value, since the unit price stays the same number. */
+export function ValueChangeBanner({ form, item }: { form: ItemForm; item: Item }) {
+  const { formatMoney, formatDecimalInput } = useFormatter();
+  const [quantity, unit, price] = useWatch({
+    control: form.control,
+    name: ['quantity', 'unit', 'price'],
+  });
+  const previousValue = calculateItemValue(item);
+  const { value } = calculateFormAmounts({ quantity, price });
+  if (unit === item.unit || value === null || previousValue === null) return null;
+
+  const previousText = formatMoney(previousValue);
+  if (formatMoney(value) === previousText) {
+    return <Banner icon="pricetag" message={`The value stays ${previousText}.`} />;
+  }
+
+  function setTotalPrice(total: number) {
+    const text = formatDecimalInput(Number(total.toFixed(2)));
+    form.setValue('price', { ...price, mode: 'total', text }, { shouldDirty: true });
+  }
+
+  return (
+    <Banner
+      tone="expiring"
+      icon="pricetag"
+      message={`With the new unit, the value becomes ${formatMoney(value)}.`}
+      action={{ label: `Keep ${previousText}`, onPress: () => setTotalPrice(previousValue) }}
+    />
+  );
+}

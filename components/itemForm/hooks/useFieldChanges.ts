@@ -1,0 +1,50 @@
+import type { ItemForm } from '@/components/itemForm/hooks/useItemForm';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useHouseholdClient } from '@/hooks/useHousehold';
+import { getInitialUnit } from '@/lib/domain/itemForm/getInitialUnit';
+import { createPriceInput } from '@/lib/domain/itemForm/priceInput';
+import { getDefaultQuantity } from '@/lib/domain/quantity';
+import type { Unit } from '@/lib/domain/records/fields';
+import type { FoodReference } from '@/lib/mutations/commands';
+
+const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
+
+/** The changes that also affect other fields. */
+export function useFieldChanges({ getValues, setValue, getFieldState }: ItemForm) {
+  const { store } = useHouseholdClient();
+  const { formatDecimalInput } = useFormatter();
+
+  function applyUnit(unit: Unit) {
+    const { isQuantityDefault, price } = getValues();
+    setValue('unit', unit, CHANGE_OPTIONS);
+    if (isQuantityDefault) {
+      setValue('quantity', formatDecimalInput(getDefaultQuantity(unit)), CHANGE_OPTIONS);
+    }
+    if (price.text === null && !getFieldState('price').isTouched) {
+      setValue('price', createPriceInput(unit, price.initialUnitPrice), { shouldDirty: true });
+    }
+  }
+
+  return {
+    changeFood(food: FoodReference) {
+      setValue('food', food, CHANGE_OPTIONS);
+      setValue('storageMonths', String(food.storage_months), CHANGE_OPTIONS);
+      if (getValues('isUnitDefault')) {
+        applyUnit(getInitialUnit(food, store.getState().data.stockRules));
+      }
+    },
+
+    changeUnit(unit: Unit) {
+      setValue('isUnitDefault', false);
+      applyUnit(unit);
+    },
+
+    changeQuantity(text: string) {
+      setValue('isQuantityDefault', false);
+      setValue('quantity', text, {
+        shouldDirty: true,
+        shouldValidate: getFieldState('quantity').invalid,
+      });
+    },
+  };
+}
