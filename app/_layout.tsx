@@ -3,9 +3,12 @@ import { useEffect } from 'react';
 
 import { HouseholdEffects } from '@/components/app/HouseholdEffects';
 import { RootNavigator } from '@/components/app/RootNavigator';
+import { RouteLogger } from '@/components/errors/RouteLogger';
 import { useAppFonts } from '@/components/ui/hooks/useAppFonts';
 import { UiProvider } from '@/components/ui/UiProvider';
 import { useSessionState } from '@/hooks/useSession';
+
+export { CrashScreen as ErrorBoundary } from '@/components/errors/CrashScreen';
 
 /** A link or a notification that opens a stack screen from a cold start has the tabs behind it. */
 export const unstable_settings = { anchor: '(tabs)' };
@@ -25,6 +28,7 @@ export default function RootLayout() {
   return (
     <UiProvider>
       <RootNavigator />
+      <RouteLogger />
       {status === 'inHousehold' && <HouseholdEffects />}
     </UiProvider>
   );

@@ -5,22 +5,28 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { BackHandler, Platform } from 'react-native';
 
 import { App } from '@/App';
+import { BillingOverlay } from '@/dev/billing/BillingOverlay';
+import { createSandboxBilling } from '@/dev/billing/createSandboxBilling';
 import { browserFileTransfer } from '@/dev/browserFileTransfer';
 import { connectEmulators } from '@/dev/connectEmulators';
 import { consoleCrashReporter } from '@/dev/consoleCrashReporter';
+import { createConsoleReminderScheduler } from '@/dev/createConsoleReminderScheduler';
 import { FIREBASE_OPTIONS, getEmulatorPorts, LOOPBACK_HOST } from '@/dev/emulatorSettings';
 import { SAMPLE_LEGAL_LINKS } from '@/dev/sampleLegalLinks';
 import { createAuthPersistence } from '@/lib/firebase/createAuthPersistence';
 import { createFirebaseBackend } from '@/lib/firebase/createFirebaseBackend';
 import { initializeFirebase } from '@/lib/firebase/initializeFirebase';
+import { createDeviceReminderScheduler } from '@/lib/services/createDeviceReminderScheduler';
 import { deviceFileTransfer } from '@/lib/services/deviceFileTransfer';
 import { netInfoConnectivity } from '@/lib/services/netInfoConnectivity';
+import { registerBackgroundRefresh } from '@/lib/services/registerBackgroundRefresh';
 import type { Services } from '@/lib/services/Services';
-import { unavailableBilling } from '@/lib/services/unavailableBilling';
 import { createSession } from '@/lib/session/createSession';
-import { createFakeReminderScheduler } from '@/test/fakes/createFakeReminderScheduler';
 
 const isBrowser = Platform.OS === 'web';
+// Automated browsers take the screenshots, and get the panel only with `?billing` in the address.
+const hasBillingPanel =
+  !isBrowser || !navigator.webdriver || new URLSearchParams(location.search).has('billing');
 
 const clients = initializeFirebase({
   options: FIREBASE_OPTIONS,
@@ -32,14 +38,17 @@ connectEmulators(
   getEmulatorPorts(Number(process.env.EXPO_PUBLIC_PORT_OFFSET ?? 0)),
 );
 
+const billing = createSandboxBilling(randomUUID);
 const services: Services = {
   backend: createFirebaseBackend(clients),
   storage: AsyncStorage,
   connectivity: netInfoConnectivity,
   clock: { getTime: Date.now },
   createId: randomUUID,
-  reminderScheduler: createFakeReminderScheduler(),
-  billing: unavailableBilling,
+  reminderScheduler: isBrowser
+    ? createConsoleReminderScheduler()
+    : createDeviceReminderScheduler({ storage: AsyncStorage, crashReporter: consoleCrashReporter }),
+  billing,
   crashReporter: consoleCrashReporter,
   fileTransfer: isBrowser ? browserFileTransfer : deviceFileTransfer,
   legalLinks: SAMPLE_LEGAL_LINKS,
@@ -51,6 +60,15 @@ if (isBrowser) {
   BackHandler.addEventListener = () => ({ remove: () => {} });
   // For the browser's console and for Playwright.
   Object.assign(globalThis, { rimfrost: { services, session } });
+} else {
+  registerBackgroundRefresh(services, session);
 }
 
-registerRootComponent(() => <App services={services} session={session} />);
+registerRootComponent(() => (
+  <>
+    <App services={services} session={session} />
+    {hasBillingPanel && (
+      <BillingOverlay billing={billing} functions={clients.functions} session={session} />
+    )}
+  </>
+));

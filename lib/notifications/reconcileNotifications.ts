@@ -5,7 +5,6 @@ import { listExpectedReminders } from '@/lib/notifications/listExpectedReminders
 import { createStockAlert, recordStockTransitions } from '@/lib/notifications/stockAlerts';
 import type { PreferencesStore } from '@/lib/preferences/createPreferencesStore';
 import type { Services } from '@/lib/services/Services';
-import { createSerialExecutor } from '@/lib/sync/createSerialExecutor';
 import type { HouseholdClient } from '@/lib/sync/HouseholdClient';
 
 export type NotificationServices = Pick<
@@ -19,8 +18,6 @@ interface NotificationScope {
   preferencesStore: PreferencesStore;
   formatter: Formatter;
 }
-
-const runExclusive = createSerialExecutor();
 
 async function reconcileReminders(scope: NotificationScope, isAllowed: boolean): Promise<void> {
   const { services, householdClient, preferencesStore, formatter } = scope;
@@ -45,18 +42,23 @@ async function reconcileStockAlerts(scope: NotificationScope, isAllowed: boolean
   }
 }
 
-/** Brings the device's notifications in line with the household. Never rejects. */
+/**
+ * Brings the device's notifications in line with the household. Runs never overlap, and none runs
+ * once the user has signed out or left. Never rejects.
+ */
 export function reconcileNotifications(scope: NotificationScope): Promise<void> {
   const { services, householdClient, preferencesStore } = scope;
   const reportError = (error: unknown) => services.crashReporter.recordError(error);
 
-  return runExclusive(async () => {
-    // Until both are loaded, the empty state would cancel valid reminders.
-    if (!householdClient.store.getState().isLoaded) return;
-    if (!preferencesStore.getState().isLoaded) return;
+  return householdClient
+    .runExclusive(async () => {
+      // Until both are loaded, the empty state would cancel valid reminders.
+      if (!householdClient.store.getState().isLoaded) return;
+      if (!preferencesStore.getState().isLoaded) return;
 
-    const isAllowed = (await services.reminderScheduler.getPermissionStatus()) === 'granted';
-    await reconcileStockAlerts(scope, isAllowed).catch(reportError);
-    await reconcileReminders(scope, isAllowed);
-  }).catch(reportError);
+      const isAllowed = (await services.reminderScheduler.getPermissionStatus()) === 'granted';
+      await reconcileStockAlerts(scope, isAllowed).catch(reportError);
+      await reconcileReminders(scope, isAllowed);
+    })
+    .catch(reportError);
 }

@@ -6,24 +6,20 @@ import {
 import { createPreferencesStore } from '@/lib/preferences/createPreferencesStore';
 import type { Session } from '@/lib/session/Session';
 
-/** Syncs and reconciles without a screen. The app can be using `session` at the same time. */
+/** Syncs and reconciles without a screen. It leaves `session` running, since the app shares it. */
 export async function refreshNotifications(
   services: NotificationServices,
   session: Session,
   locale: string,
 ): Promise<void> {
   await session.start();
-  try {
-    const sessionState = session.store.getState();
-    if (sessionState.status !== 'inHousehold') return;
+  const sessionState = session.store.getState();
+  if (sessionState.status !== 'inHousehold') return;
 
-    const { householdClient } = sessionState;
-    await householdClient.synchronize();
-    const preferencesStore = createPreferencesStore(services, householdClient);
-    await preferencesStore.getState().loadPreferences();
-    const formatter = createFormatter(locale, householdClient.store.getState().household.currency);
-    await reconcileNotifications({ services, householdClient, preferencesStore, formatter });
-  } finally {
-    await session.stop();
-  }
+  const { householdClient } = sessionState;
+  await householdClient.synchronize();
+  const preferencesStore = createPreferencesStore(services, householdClient);
+  await preferencesStore.getState().loadPreferences();
+  const formatter = createFormatter(locale, householdClient.store.getState().household.currency);
+  await reconcileNotifications({ services, householdClient, preferencesStore, formatter });
 }

@@ -1,7 +1,9 @@
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 
+export const REMINDER_KINDS = ['takeOut', 'stockAlert', 'expirySummary'] as const;
+
 export interface ReminderContent {
-  kind: 'takeOut' | 'stockAlert' | 'expirySummary';
+  kind: (typeof REMINDER_KINDS)[number];
   title: string;
   body: string;
   /** The route that a tap opens. */

@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
+import { useStore } from 'zustand';
 
-import { useHouseholdClient } from '@/hooks/useHousehold';
+import { useHousehold, useHouseholdClient } from '@/hooks/useHousehold';
 import { usePreferencesStore } from '@/hooks/usePreference';
 import { useReconcileNotifications } from '@/hooks/useReconcileNotifications';
 
@@ -14,14 +15,21 @@ const MAX_DELAY_MS = 3000;
 export function useNotificationReconciliation(): void {
   const { store } = useHouseholdClient();
   const preferencesStore = usePreferencesStore();
+  const isDataLoaded = useHousehold((state) => state.isLoaded);
+  const arePreferencesLoaded = useStore(preferencesStore, (state) => state.isLoaded);
   const reconcileNotifications = useReconcileNotifications();
   const reconcileLater = useDebouncedCallback(reconcileNotifications, DEBOUNCE_MS, {
     maxWait: MAX_DELAY_MS,
   });
 
+  // Not debounced: a new device must record the stock statuses before its first edit.
+  useEffect(() => {
+    if (isDataLoaded && arePreferencesLoaded) void reconcileNotifications();
+  }, [isDataLoaded, arePreferencesLoaded, reconcileNotifications]);
+
   useEffect(() => {
     const unsubscribeFromHousehold = store.subscribe((state, previous) => {
-      if (state.data !== previous.data || state.isLoaded !== previous.isLoaded) reconcileLater();
+      if (state.data !== previous.data) reconcileLater();
     });
     const unsubscribeFromPreferences = preferencesStore.subscribe(() => reconcileLater());
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
@@ -29,7 +37,6 @@ export function useNotificationReconciliation(): void {
       // Timers stop in the background.
       if (appState !== 'active') reconcileLater.flush();
     });
-    reconcileLater();
 
     return () => {
       unsubscribeFromHousehold();

@@ -1,0 +1,54 @@
+import { openURL } from 'expo-linking';
+import { StyleSheet, View } from 'react-native';
+
+import { useRequestWithToast } from '@/components/auth/hooks/useRequestWithToast';
+import { STORE } from '@/components/subscription/store';
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/theme';
+import { useServices } from '@/hooks/useServices';
+import type { SubscriptionOffer } from '@/lib/services/Billing';
+
+export function SubscriptionTerms({ offer }: { offer: SubscriptionOffer | null }) {
+  const { legalLinks } = useServices();
+  const runRequest = useRequestWithToast();
+  const links = [
+    { label: 'Privacy policy', url: legalLinks.privacyPolicyUrl },
+    { label: 'Terms of use', url: legalLinks.termsUrl },
+  ];
+
+  return (
+    <View>
+      {offer && (
+        <AppText variant="small" tone="secondary" align="center">
+          {`Your ${STORE.name} account is charged ${offer.formattedPrice} now and then every ${offer.period}, unless you cancel there at least 24 hours before it renews.`}
+        </AppText>
+      )}
+      <View style={styles.links}>
+        {links.map(({ label, url }) => (
+          <Touchable
+            key={label}
+            role="link"
+            aria-label={label}
+            onPress={() => runRequest(() => openURL(url))}
+            style={styles.link}
+          >
+            <AppText variant="smallStrong" tone="primary">
+              {label}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.lg,
+  },
+  link: { justifyContent: 'center' },
+});
