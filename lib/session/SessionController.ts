@@ -19,6 +19,7 @@ import {
 } from '@/lib/sync/createHouseholdClient';
 import { createSerialExecutor } from '@/lib/sync/createSerialExecutor';
 import type { Membership } from '@/lib/sync/Membership';
+import { SyncLoop } from '@/lib/sync/SyncLoop';
 
 export type SessionServices = HouseholdServices & {
   reminderScheduler: Pick<Services['reminderScheduler'], 'clearReminders'>;
@@ -26,8 +27,7 @@ export type SessionServices = HouseholdServices & {
 
 interface SessionHandlers {
   onAuthChange(): void;
-  /** The profile listener reported something other than the current membership. */
-  onHouseholdMismatch(): void;
+  onRequestFailure(error: unknown): void;
   refreshMembership(): Promise<Membership | null>;
 }
 
@@ -129,8 +129,18 @@ export class SessionController {
     const { services, session } = this;
     if (session.status === 'signedOut' || session.status === 'unconfirmed') return;
 
+    // The listener reports a change only once, so the read that follows it has to be retried.
+    const membershipLoop = new SyncLoop({
+      runStep: () => this.handlers.refreshMembership().then(() => false),
+      onFailure: (error, failureCount) => {
+        if (failureCount === 1) this.handlers.onRequestFailure(error);
+      },
+    });
     this.subscriptions = [
-      services.backend.onProfileChange(session.user.id, (profile) => this.handleProfile(profile)),
+      () => membershipLoop.stop(),
+      services.backend.onProfileChange(session.user.id, (profile) =>
+        this.handleProfile(profile, membershipLoop),
+      ),
     ];
     if (session.status !== 'inHousehold') return;
 
@@ -157,11 +167,11 @@ export class SessionController {
   }
 
   /** A snapshot can be older than the last read, so it never ends a membership by itself. */
-  private handleProfile(profile: UserProfile | null): void {
+  private handleProfile(profile: UserProfile | null, membershipLoop: SyncLoop): void {
     if (profile?.household_id && profile.household_id === getHouseholdId(this.session)) {
       void this.updateMembership(profile.household_id, { profile });
     } else if (profile?.household_id || this.session.status !== 'noHousehold') {
-      this.handlers.onHouseholdMismatch();
+      void membershipLoop.wake();
     }
   }
 

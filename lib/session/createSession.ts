@@ -38,7 +38,7 @@ export function createSession(services: SessionServices): Session {
 
   const controller = new SessionController(services, {
     onAuthChange: () => void runRequest(reconcileAuthUser).catch(reportError),
-    onHouseholdMismatch: () => void runRequest(loadMembership).catch(reportError),
+    onRequestFailure: reportError,
     refreshMembership: () => runRequest(loadMembership),
   });
 

@@ -1,5 +1,6 @@
 import { buildAddCommand, buildTakeOutCommand } from '@/test/sync/support/commands';
 import { createFakeHousehold, getItem, reconnect } from '@/test/sync/support/createFakeHousehold';
+import { loseRequest } from '@/test/sync/support/createFaultyNetwork';
 import { waitUntil } from '@/test/sync/support/waitUntil';
 
 /** An offline member with two queued edits, a scheduled reminder and a key of another feature. */
@@ -61,6 +62,17 @@ describe('a member who is removed while offline', () => {
     expect(member.network.commits).toEqual([]);
     expect(member.getState()).toMatchObject({ pendingMutations: [], failedEdits: [] });
   });
+});
+
+test('a removed member is told although the first read of the profile fails', async () => {
+  const { server, addMember } = await createFakeHousehold();
+  const member = await addMember();
+  member.network.interceptNext('readProfile', loseRequest);
+
+  server.setMembership('erik', null);
+  await waitForStatus(member, 'noHousehold');
+
+  expect(member.getSessionState().wasRemoved).toBe(true);
 });
 
 test('an outdated profile snapshot does not end the membership', async () => {
