@@ -1,9 +1,13 @@
 import { initializeApp } from 'firebase-admin/app';
 
+import { sandboxVerifier } from '@/dev/functions/sandboxVerifier';
 import { createFunctions } from '@/functions/src/createFunctions';
 
 initializeApp();
 
+export { setTrialAge } from '@/dev/functions/setTrialAge';
+
+// The scheduled functions are left out, because no emulator runs a schedule.
 export const {
   createHousehold,
   joinHousehold,
@@ -11,5 +15,8 @@ export const {
   removeMember,
   leaveHousehold,
   deleteAccount,
+  checkSubscription,
+  getRecipes,
+  getRecipe,
   reportCrash,
-} = createFunctions();
+} = createFunctions({ purchaseVerifier: sandboxVerifier, secrets: [] });

@@ -1,4 +1,4 @@
-import * as logger from 'firebase-functions/logger';
+import { logger } from 'firebase-functions';
 
 import { findActiveUser } from '@/functions/src/requests/authentication';
 import { defineCallable } from '@/functions/src/requests/defineCallable';

@@ -1,0 +1,48 @@
+import { getFirestore, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+
+import type { StoredPurchase } from '@/functions/src/database';
+import {
+  getActiveTerms,
+  getInactiveTerms,
+  getOutageTerms,
+  getUnconfiguredTerms,
+  type PurchaseTerms,
+} from '@/functions/src/subscriptions/purchaseTerms';
+import type { PurchaseVerifier } from '@/functions/src/subscriptions/PurchaseVerifier';
+import {
+  acknowledgeDelivery,
+  requestVerification,
+  type StoreAnswer,
+} from '@/functions/src/subscriptions/storeRequests';
+import { writePurchases } from '@/functions/src/subscriptions/writePurchases';
+
+function getNextTerms(terms: PurchaseTerms, answer: StoreAnswer, now: number): PurchaseTerms {
+  switch (answer.status) {
+    case 'active':
+      return getActiveTerms(answer, now);
+    case 'inactive':
+      return getInactiveTerms(terms, now);
+    case 'outage':
+      return getOutageTerms(terms, now);
+    case 'unconfigured':
+      return getUnconfiguredTerms(terms, now);
+  }
+}
+
+/** Asks the store about a stored purchase, and updates the household that it covers. */
+export async function recheckPurchase(
+  verifier: PurchaseVerifier,
+  snapshot: QueryDocumentSnapshot<StoredPurchase>,
+): Promise<void> {
+  const answer = await requestVerification(verifier, snapshot.data().proof);
+
+  await getFirestore().runTransaction(async (transaction) => {
+    // The purchase can be moved or deleted while the store answers.
+    const stored = (await transaction.get(snapshot.ref)).data();
+    if (!stored) return;
+
+    const purchase = { ...stored, ...getNextTerms(stored, answer, Date.now()) };
+    await writePurchases(transaction, [stored.household_id], new Map([[snapshot.id, purchase]]));
+  });
+  if (answer.status === 'active') await acknowledgeDelivery(answer);
+}
