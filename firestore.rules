@@ -42,7 +42,7 @@ service cloud.firestore {
     }
 
     function isTimestamp(value) {
-      return isIntegerBetween(value, 0, 9007199254740991);
+      return value is int && value >= 0 && value <= 9007199254740991;
     }
 
     function isDate(value) {
@@ -123,7 +123,8 @@ service cloud.firestore {
         allow get: if isMember(householdId);
         allow create: if canEdit()
           && isId(mutationId)
-          && request.resource.data.size() == 2
+          && request.resource.data.keys().hasOnly(['version', 'author_id', 'lost_command'])
+          && isOptionalText(request.resource.data.get('lost_command', null), 20000)
           && request.resource.data.author_id == request.auth.uid
           && isNextVersion(request.resource.data.version);
       }
@@ -172,12 +173,84 @@ service cloud.firestore {
       }
     }
 
+    // Rules have no loops and evaluate at most 1,000 expressions for a write. Each array check
+    // therefore names every index, wraps it around a shorter array, and matches several strings
+    // with one pattern, separated by U+0000. test/rules/ writes the largest records.
+    function isCompartment(compartment) {
+      return compartment.size() == 2
+        && (compartment.id + '\u0000' + compartment.name).matches('[^\\x00]{1,128}\\x00[^\\x00]{1,30}');
+    }
+
+    function areCompartments(list, count) {
+      return count <= 30
+        && isCompartment(list[0])
+        && isCompartment(list[1 % count]) && isCompartment(list[2 % count])
+        && isCompartment(list[3 % count]) && isCompartment(list[4 % count])
+        && isCompartment(list[5 % count]) && isCompartment(list[6 % count])
+        && isCompartment(list[7 % count]) && isCompartment(list[8 % count])
+        && isCompartment(list[9 % count]) && isCompartment(list[10 % count])
+        && isCompartment(list[11 % count]) && isCompartment(list[12 % count])
+        && isCompartment(list[13 % count]) && isCompartment(list[14 % count])
+        && isCompartment(list[15 % count]) && isCompartment(list[16 % count])
+        && isCompartment(list[17 % count]) && isCompartment(list[18 % count])
+        && isCompartment(list[19 % count]) && isCompartment(list[20 % count])
+        && isCompartment(list[21 % count]) && isCompartment(list[22 % count])
+        && isCompartment(list[23 % count]) && isCompartment(list[24 % count])
+        && isCompartment(list[25 % count]) && isCompartment(list[26 % count])
+        && isCompartment(list[27 % count]) && isCompartment(list[28 % count])
+        && isCompartment(list[29 % count]);
+    }
+
+    function listLineValues(line) {
+      return [line.size(), line.quantity > 0, line.quantity <= 1000000,
+        line.item_id, line.food_type_id, line.unit, line.food_name];
+    }
+
+    function areLineValues(values) {
+      // A valid line gives 5, true, true and four strings.
+      let texts = values.removeAll([5, true]);
+      let text = texts.join('\u0000');
+      return texts.size() == 80
+        // join() converts other types to strings, which this comparison detects.
+        && text.split('\u0000') == texts
+        && text.matches('(([^\\x00]{1,128}\\x00){2}(pcs|g|kg|l|pack|portion)\\x00[^\\x00]{1,60}(\\x00|$))+');
+    }
+
+    function areMealLines(list, count) {
+      return count <= 20 && areLineValues(listLineValues(list[0])
+        .concat(listLineValues(list[1 % count])).concat(listLineValues(list[2 % count]))
+        .concat(listLineValues(list[3 % count])).concat(listLineValues(list[4 % count]))
+        .concat(listLineValues(list[5 % count])).concat(listLineValues(list[6 % count]))
+        .concat(listLineValues(list[7 % count])).concat(listLineValues(list[8 % count]))
+        .concat(listLineValues(list[9 % count])).concat(listLineValues(list[10 % count]))
+        .concat(listLineValues(list[11 % count])).concat(listLineValues(list[12 % count]))
+        .concat(listLineValues(list[13 % count])).concat(listLineValues(list[14 % count]))
+        .concat(listLineValues(list[15 % count])).concat(listLineValues(list[16 % count]))
+        .concat(listLineValues(list[17 % count])).concat(listLineValues(list[18 % count]))
+        .concat(listLineValues(list[19 % count])));
+    }
+
+    function isPlanReduction(reduction) {
+      return reduction.size() == 2 && isId(reduction.meal_plan_id) && isQuantity(reduction.quantity);
+    }
+
+    // The expression limit leaves room for the first 10 elements.
+    function arePlanReductions(list, count) {
+      return count <= 100
+        && isPlanReduction(list[0])
+        && isPlanReduction(list[1 % count]) && isPlanReduction(list[2 % count])
+        && isPlanReduction(list[3 % count]) && isPlanReduction(list[4 % count])
+        && isPlanReduction(list[5 % count]) && isPlanReduction(list[6 % count])
+        && isPlanReduction(list[7 % count]) && isPlanReduction(list[8 % count])
+        && isPlanReduction(list[9 % count]);
+    }
+
     function isFreezer(freezer) {
       return freezer.size() == 8
         && isName(freezer.name, 30)
         && freezer.sort is int
-        && freezer.compartments is list
-        && freezer.compartments.size() <= 30;
+        && (freezer.compartments == []
+          || areCompartments(freezer.compartments, freezer.compartments.size()));
     }
 
     function hasFoodTypeFields(food) {
@@ -226,8 +299,7 @@ service cloud.firestore {
         && isOptionalText(meal.recipe_title, 60)
         && meal.status in ['planned', 'cooked', 'cancelled']
         && (meal.taken_out_at == null || isTimestamp(meal.taken_out_at))
-        && meal.lines is list
-        && meal.lines.size() <= 20;
+        && (meal.lines == [] || areMealLines(meal.lines, meal.lines.size()));
     }
 
     function isStockRule(rule) {
@@ -256,7 +328,8 @@ service cloud.firestore {
         && event.is_undone is bool
         && (event.meal_plan_id == null || isId(event.meal_plan_id))
         && (event.destination == null || isDestination(event.destination))
-        && event.plan_reductions is list;
+        && (event.plan_reductions == []
+          || arePlanReductions(event.plan_reductions, event.plan_reductions.size()));
     }
   }
 }
