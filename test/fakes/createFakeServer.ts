@@ -119,7 +119,7 @@ export function createFakeServer() {
           ((householdFields || changes.freezers) && getProfile().role !== 'owner');
         if (isDenied) throw new BackendError('permissionDenied');
 
-        household.receipts.set(mutationId, { version, lostCommandJson });
+        household.receipts.set(mutationId, { version, lostCommandJson, authorId: getProfile().id });
         Object.assign(household.document, householdFields);
         writeRecords(householdId, changes);
       },

@@ -6,6 +6,7 @@ import { inMemoryPersistence } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
 import { setLogLevel as setLiteLogLevel } from 'firebase/firestore/lite';
 
+import { getAdminFirestore } from '@/dev/adminApp';
 import { connectEmulators } from '@/dev/connectEmulators';
 import { getPortOffset } from '@/dev/emulatorEnvironment';
 import { FIREBASE_OPTIONS, getEmulatorPorts, LOOPBACK_HOST } from '@/dev/emulatorSettings';
@@ -50,6 +51,15 @@ export async function createEmulatorEnvironment() {
     },
     readHousehold: () => readHousehold(householdId),
     readRecords: (name) => readRecords(householdId, name),
+    async readReceipts() {
+      const receipts = getAdminFirestore().collection(`households/${householdId}/mutationReceipts`);
+      return (await receipts.orderBy('version').get()).docs.map((receipt) => ({
+        mutationId: receipt.id,
+        version: receipt.get('version'),
+        authorId: receipt.get('author_id'),
+        lostCommandJson: receipt.get('lost_command') ?? null,
+      }));
+    },
     updateHousehold: (fields) => updateHousehold(householdId, fields),
     removeMember: () => callFunctionAs(owner, 'removeMember', { userId: member.id }),
     advanceTick: () => sleep(TICK_MS),

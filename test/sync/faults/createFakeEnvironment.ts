@@ -23,6 +23,11 @@ export async function createFakeEnvironment() {
     createBackend: server.createBackend,
     readHousehold: async () => ({ ...server.getHousehold(householdId).document }),
     readRecords: async (name) => server.listRecords(householdId, name),
+    readReceipts: async () =>
+      [...server.getHousehold(householdId).receipts].map(([mutationId, receipt]) => ({
+        mutationId,
+        ...receipt,
+      })),
     updateHousehold: async (fields) => server.updateHousehold(householdId, fields),
     removeMember: async () => server.setMembership(member.id, null),
     async advanceTick() {

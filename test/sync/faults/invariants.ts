@@ -40,9 +40,9 @@ export function listViolations(data, initialQuantity: number): string[] {
 }
 
 /** Returns each state of the server, had it run the committed mutations itself, one at a time. */
-export function replayCommits(initialData, commits, mutationsById) {
+export function replayCommits(initialData, receipts, mutationsById) {
   const states = [initialData];
-  for (const { mutationId, authorId, version } of commits) {
+  for (const { mutationId, authorId, version } of receipts) {
     const maps = mapCollections((name) => new Map(states.at(-1)[name]));
     const result = applyMutation(maps, mutationsById.get(mutationId), authorId);
     expect(result.status).toBe('applied');

@@ -30,6 +30,7 @@ const step = fc.oneof(
   defineStep('enqueue', 80, { commands: fc.array(command, { minLength: 1, maxLength: 2 }) }),
   defineStep('advanceTime', 30, { tickCount: fc.integer({ min: 1, max: 12 }) }),
   defineStep('synchronize', 8),
+  defineStep('reconcileNotifications', 10),
   defineStep('retryFailedEdit', 5),
   defineStep('discardFailedEdit', 2),
   defineStep('setOnline', 14, { isOnline: fc.boolean() }),

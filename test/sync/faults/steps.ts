@@ -1,11 +1,16 @@
+import { createFormatter } from '@/lib/domain/createFormatter';
 import { MILLISECONDS_PER_DAY } from '@/lib/domain/dates';
 import { TRIAL_DAYS } from '@/lib/domain/getEntitlement';
+import { reconcileNotifications } from '@/lib/notifications/reconcileNotifications';
+import { createPreferencesStore } from '@/lib/preferences/createPreferencesStore';
 import { createRandomCommand } from '@/test/sync/faults/createRandomCommand';
 import { loseRequest, loseResponse } from '@/test/sync/support/createFaultyNetwork';
 
 const DELAYED_REQUEST_TICK_COUNT = 8;
 /** Less than a clock's offset, so that a device can believe that the trial is still running. */
 const TIME_SINCE_EXPIRY_MS = 30 * 60_000;
+
+const formatter = createFormatter('en-SE', 'SEK');
 
 function recordResult(simulation, device, result) {
   if (result.status !== 'saved') return;
@@ -52,6 +57,15 @@ export const STEP_RUNNERS = {
     resolveFailedEdit(simulation, device, (client, mutationId) =>
       client.discardFailedEdit(mutationId),
     ),
+  async reconcileNotifications(simulation, device) {
+    const [services, householdClient] = [device.getServices(), device.getClient()];
+    if (!householdClient) return;
+    const preferencesStore = createPreferencesStore(services, householdClient);
+    await preferencesStore.getState().loadPreferences();
+    await simulation.waitFor(
+      reconcileNotifications({ services, householdClient, preferencesStore, formatter }),
+    );
+  },
   async advanceTime({ environment }, _device, { tickCount }) {
     for (let tick = 0; tick < tickCount; tick++) await environment.advanceTick();
   },
