@@ -22,7 +22,7 @@ type ColumnMappingCardProps = {
 
 const IGNORED_OPTION = { value: 'ignored', label: 'Not imported' } as const;
 const FIELD_OPTIONS = IMPORT_FIELDS.map((value) => ({ value, label: FIELD_LABELS[value] }));
-const SAMPLE_CELL_COUNT = 3;
+const SAMPLE_CELL_COUNT = 2;
 
 function describeColumn({ headers, rows }: ImportTable, columnIndex: number) {
   const cells = rows.slice(0, SAMPLE_CELL_COUNT).map((row) => row.cells[columnIndex]);

@@ -42,7 +42,7 @@ export function FormatQuestionCard({ question, answer, onAnswer }: FormatQuestio
       <ListRow
         leading={<IconTile icon="help" tone="expiring" />}
         title={prompt}
-        subtitle="Your answer applies to the whole list."
+        subtitle="Your answer applies to every row like it."
       />
       {options.map(({ value, label, subtitle }) => (
         <ListRow

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { NOTICE_MESSAGES, quoteText, truncateText } from '@/components/import/importMessages';
+import { quoteText, ROW_NOTICE_MESSAGES, truncateText } from '@/components/import/importMessages';
 import { AppText } from '@/components/ui/AppText';
 import { ArtworkTile } from '@/components/ui/ArtworkTile';
 import { Badge } from '@/components/ui/Badge';
@@ -39,10 +39,7 @@ export const PreviewItemRow = memo(function PreviewItemRow({
   const frozenText = notices.includes('defaultDate')
     ? 'today'
     : formatShortDate(fields.frozen_on, today);
-  // The summary above the list reports the defaults, which often apply to every row.
-  const warnings = notices.filter(
-    (notice) => notice !== 'defaultDate' && notice !== 'defaultAmount',
-  );
+  const warnings = notices.flatMap((notice) => ROW_NOTICE_MESSAGES[notice] ?? []);
   const captions = [
     joinDetails([
       formatQuantity(fields.quantity, fields.unit),
@@ -77,9 +74,9 @@ export const PreviewItemRow = memo(function PreviewItemRow({
           tone="primary"
         >{`Matched from ${quoteText(row.sourceName)}`}</AppText>
       )}
-      {warnings.map((notice) => (
-        <AppText key={notice} variant="caption" tone="expiring">
-          {`Line ${row.lineNumber}: ${NOTICE_MESSAGES[notice]}`}
+      {warnings.map((warning) => (
+        <AppText key={warning} variant="caption" tone="expiring">
+          {`Line ${row.lineNumber}: ${warning}`}
         </AppText>
       ))}
       {(isDuplicate || isNewFood) && (

@@ -1,12 +1,11 @@
 import { describeAdditions } from '@/components/import/describeAdditions';
-import { LIMIT_MESSAGES } from '@/components/import/importMessages';
+import { LIMIT_MESSAGES, SUMMARY_NOTICE_MESSAGES } from '@/components/import/importMessages';
 import { ArtworkTile } from '@/components/ui/ArtworkTile';
 import { Banner } from '@/components/ui/Banner';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ImportPlan } from '@/lib/transfer/createImportPlan';
-import type { RowNotice } from '@/lib/transfer/importProblems';
 import type { PreviewRow } from '@/lib/transfer/preview/createImportPreview';
 
 type PreviewSummaryProps = {
@@ -15,17 +14,15 @@ type PreviewSummaryProps = {
   plan: ImportPlan;
 };
 
-const DEFAULT_VALUE_TEXTS: [RowNotice, string][] = [
-  ['defaultDate', 'no frozen date, so today is used'],
-  ['defaultAmount', 'no amount, so 1 is used'],
-];
-
 /** Says how much of the list is imported, what is created for it, and which defaults apply. */
 export function PreviewSummary({ fileName, rows, plan }: PreviewSummaryProps) {
   const formatter = useFormatter();
   const { formatCount, formatNumber } = formatter;
+  const additionLines = describeAdditions(plan, formatter).map(
+    ({ title, nameList }) => `${title}: ${nameList}`,
+  );
   const duplicateCount = rows.filter(({ status }) => status === 'duplicate').length;
-  const defaultMessages = DEFAULT_VALUE_TEXTS.flatMap(([notice, text]) => {
+  const defaultMessages = SUMMARY_NOTICE_MESSAGES.flatMap(([notice, text]) => {
     const rowCount = plan.rows.filter(({ notices }) => notices.includes(notice)).length;
     return rowCount > 0 ? [`${formatCount(rowCount, 'row has', 'rows have')} ${text}.`] : [];
   });
@@ -41,9 +38,13 @@ export function PreviewSummary({ fileName, rows, plan }: PreviewSummaryProps) {
           title={`${formatNumber(plan.rows.length)} of ${formatCount(rows.length, 'row')} to import`}
           subtitle={fileName ?? 'Your list'}
         />
-        {describeAdditions(plan, formatter).map(({ title, nameList }) => (
-          <ListRow key={title} icon="add-circle-outline" title={title} subtitle={nameList} />
-        ))}
+        {additionLines.length > 0 && (
+          <ListRow
+            icon="add-circle-outline"
+            title="Also added"
+            subtitle={additionLines.join('\n')}
+          />
+        )}
       </RowGroup>
       {duplicateCount > 0 && (
         <Banner

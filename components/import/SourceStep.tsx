@@ -62,7 +62,7 @@ export function SourceStep({ source, text, onChangeText }: SourceStepProps) {
       </RowGroup>
       <TextField
         label="Or type your list"
-        placeholder={'2 salmon fillets\npeas 500 g\nsoup'}
+        placeholder={'For example:\n2 salmon fillets\npeas 500 g'}
         hint="One food on each line. Only the name is needed."
         multiline
         autoCorrect={false}

@@ -23,12 +23,16 @@ export const FIELD_LABELS: Record<ImportField, string> = {
   category: 'Category',
 };
 
-export const NOTICE_MESSAGES: Record<RowNotice, string> = {
-  defaultAmount: 'No amount, so it counts as 1',
-  defaultDate: 'No frozen date, so today is used',
+/** These often apply to every row, so they are counted above the list: "3 rows have …". */
+export const SUMMARY_NOTICE_MESSAGES: [RowNotice, string][] = [
+  ['defaultDate', 'no frozen date, so today is used'],
+  ['defaultAmount', 'no amount, so 1 is used'],
+];
+
+export const ROW_NOTICE_MESSAGES: Partial<Record<RowNotice, string>> = {
   assumedYear: 'No year, so the latest is used',
   futureDate: 'The frozen date is in the future',
-  unknownCompartment: 'No such compartment, and only the owner can add one',
+  unknownCompartment: 'Only the owner can add its compartment',
 };
 
 export const LIMIT_MESSAGES: Record<ExceededLimit, string> = {
@@ -86,7 +90,7 @@ export function getRowProblemMessage(problem: RowProblem): string {
     case 'conflictingUnits':
       return `${quoteText(problem.text)} has another unit than the Unit column.`;
     case 'invalidDate':
-      return `${quoteText(problem.text)} isn’t a date. Write it like 2026-10-03.`;
+      return `${quoteText(problem.text)} isn’t a date. Write it like 3 Oct 2026.`;
     case 'missingYear':
       return `The best-before date ${quoteText(problem.text)} needs a four-digit year.`;
     case 'invalidPrice':

@@ -11,21 +11,7 @@ import {
 } from '@/lib/transfer/cells/parseNumber';
 import { escapeSpreadsheetText } from '@/lib/transfer/cells/spreadsheetText';
 import { mapInChunks } from '@/lib/transfer/mapInChunks';
-
-const HEADERS = [
-  'Name',
-  'Label',
-  'Quantity',
-  'Unit',
-  'Frozen on',
-  'Best before',
-  'Freezer',
-  'Compartment',
-  'Unit price',
-  'Note',
-  'Storage months',
-  'Category',
-];
+import { EXPORT_HEADERS } from '@/lib/transfer/table/headers';
 
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -68,5 +54,5 @@ export async function createInventoryCsv(
   const lines = await mapInChunks(items, (item) =>
     Papa.unparse([createCells(item, data, decimalSeparator)], config),
   );
-  return `${BYTE_ORDER_MARK}${[Papa.unparse([HEADERS], config), ...lines].join('\r\n')}\r\n`;
+  return `${BYTE_ORDER_MARK}${[Papa.unparse([EXPORT_HEADERS], config), ...lines].join('\r\n')}\r\n`;
 }

@@ -31,7 +31,7 @@ async function readImportedItems(householdId) {
 
 test('imports a file with a new freezer', async () => {
   const { householdId } = await openFile('Vara;Antal;Enhet;Frys\nÄlgfärs;1,5;kg;Garage');
-  await screen.findByText('1 new freezer');
+  await screen.findByText('1 new freezer: Garage');
   expectAccessibleControls();
 
   await confirmImport('Import 1 item');

@@ -11,7 +11,7 @@ import { isAmbiguousNumber, listNumberReadings } from '@/lib/transfer/cells/pars
 import { findUnit, type SourceUnit } from '@/lib/transfer/cells/units';
 import { RowError } from '@/lib/transfer/importProblems';
 import type { DetectedFormats } from '@/lib/transfer/preview/detectFormats';
-import type { FormatQuestion, Formats } from '@/lib/transfer/preview/formats';
+import type { FormatQuestion, Formats, PriceBasis } from '@/lib/transfer/preview/formats';
 import { findHeaderPriceBasis, findHeaderUnit, isWeightHeader } from '@/lib/transfer/table/headers';
 
 export interface Amount {
@@ -26,6 +26,7 @@ interface CellReaderOptions {
   answers: Partial<Formats>;
   quantityHeader: string;
   priceHeader: string;
+  isExportedList: boolean;
   today: string;
 }
 
@@ -74,7 +75,7 @@ export class CellReader {
     if (price === null) throw new RowError({ code: 'invalidPrice', text });
     if (quantity === 1 && sourceQuantity === 1 && unit !== 'g') return price;
 
-    const basis = this.headerPriceBasis ?? this.requireAnswer({ format: 'priceBasis', text });
+    const basis = this.getPriceBasis(text, unit);
     if (basis === 'total') return price / quantity;
     if (basis === 'kilogram') return unit === 'g' ? price / GRAMS_PER_KILOGRAM : price;
     return sourceQuantity === quantity ? price : (price * sourceQuantity) / quantity;
@@ -117,6 +118,14 @@ export class CellReader {
         ? decimalSeparator
         : this.requireAnswer({ format: 'decimalSeparator', text, readings });
     return readings[separator] ?? null;
+  }
+
+  private getPriceBasis(text: string, unit: Unit): PriceBasis {
+    // Outside an export, the "unit price" of 750 g is rarely the price of one gram.
+    const isDoubtful =
+      this.headerPriceBasis === 'unit' && unit === 'g' && !this.options.isExportedList;
+    if (this.headerPriceBasis && !isDoubtful) return this.headerPriceBasis;
+    return this.requireAnswer({ format: 'priceBasis', text });
   }
 
   private getImpliedUnit(text: string): SourceUnit {

@@ -15,6 +15,7 @@ import { detectFormats } from '@/lib/transfer/preview/detectFormats';
 import type { FormatQuestion, Formats } from '@/lib/transfer/preview/formats';
 import { type ParsedRow, parseRow } from '@/lib/transfer/preview/parseRow';
 import { findShapeProblem } from '@/lib/transfer/table/findShapeProblem';
+import { hasExportHeaders } from '@/lib/transfer/table/headers';
 import type { ColumnMapping } from '@/lib/transfer/table/importFields';
 import type { ImportTable } from '@/lib/transfer/table/parseTable';
 import { readRowValues } from '@/lib/transfer/table/readRowValues';
@@ -138,6 +139,7 @@ export async function createImportPreview(
     answers,
     quantityHeader: getHeader(mapping.quantity),
     priceHeader: getHeader(mapping.price),
+    isExportedList: hasExportHeaders(table.headers),
     today: context.today,
   });
   const { resolveRow, listAssignments } = createRowResolver(settings, context);

@@ -8,6 +8,21 @@ import {
   type ImportField,
 } from '@/lib/transfer/table/importFields';
 
+export const EXPORT_HEADERS = [
+  'Name',
+  'Label',
+  'Quantity',
+  'Unit',
+  'Frozen on',
+  'Best before',
+  'Freezer',
+  'Compartment',
+  'Unit price',
+  'Note',
+  'Storage months',
+  'Category',
+];
+
 const WEIGHT_HEADERS = 'weight, net weight, vikt, nettovikt';
 const PRICE_HEADERS: Record<PriceBasis, string> = {
   unit: 'unit price, price per unit, price each, unit cost, styckpris, à pris, á pris, enhetspris, pris per enhet, pris st',
@@ -99,4 +114,8 @@ export function isWeightHeader(header: string): boolean {
 export function findHeaderPriceBasis(header: string): PriceBasis | undefined {
   const bases: PriceBasis[] = ['unit', 'kilogram', 'total'];
   return bases.find((basis) => isListedHeader(header, PRICE_HEADERS[basis]));
+}
+
+export function hasExportHeaders(headers: readonly string[] | null): boolean {
+  return EXPORT_HEADERS.every((header) => headers?.includes(header));
 }

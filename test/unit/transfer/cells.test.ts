@@ -96,6 +96,12 @@ describe('prices', () => {
     expect(questions).toMatchObject([{ format: 'priceBasis' }]);
   });
 
+  test('does not take a unit price for the price of one gram', async () => {
+    expect((await previewCell('Amount\tUnit price', '750 g\t49.90')).problem.code).toBe(
+      'needsAnswer',
+    );
+  });
+
   test('applies the answered price basis', async () => {
     expect(
       (await previewCell('Amount\tPrice', '2\t90', { priceBasis: 'total' })).fields.unit_price,
