@@ -96,10 +96,26 @@ describe('at the limits', () => {
     const { owner } = await createFakeHousehold(records);
     const { entries } = owner.storage;
 
-    expect(countBytes([...entries].flat())).toBeLessThan(4.5 * MEGABYTE);
+    expect(countBytes([...entries].flat())).toBeLessThan(4 * MEGABYTE);
     expect(Math.max(...[...entries.values()].map((value) => countBytes([value])))).toBeLessThan(
       0.1 * MEGABYTE,
     );
+  });
+
+  test('removes a corrupt copy before it stores the new one', async () => {
+    const { owner } = await createFakeHousehold(records);
+    const { entries } = owner.storage;
+    const keyCount = entries.size;
+    entries.set(owner.storage.listKeys('copy/index')[0], '{');
+    const keyCounts = [];
+    jest.spyOn(owner.storage, 'setItem').mockImplementation(async (key, value) => {
+      keyCounts.push(entries.set(key, value).size);
+    });
+
+    await owner.restart();
+    await owner.synchronize();
+
+    expect(Math.max(...keyCounts)).toBe(keyCount);
   });
 
   test('rewrites little for a take-out', async () => {
@@ -135,6 +151,7 @@ describe('the table encoding', () => {
         destination: { id: 'a' },
         lines: [{ id: 'a' }],
       },
+      { id: 'c', item: { note: null, quantity: 1 }, destination: null, lines: [] },
     ];
 
     expect(decodeTable(JSON.parse(JSON.stringify(encodeTable(rows))))).toEqual(rows);

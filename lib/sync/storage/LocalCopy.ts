@@ -45,6 +45,7 @@ export class LocalCopy {
   private records: RecordMaps = mapCollections(() => new Map());
   private shards = mapCollections((): Shard[] => []);
   private storedSegmentIds = mapCollections((): number[] => []);
+  private isStoredCopyObsolete = false;
 
   constructor(
     private readonly storage: SegmentedStorage,
@@ -89,7 +90,7 @@ export class LocalCopy {
     this.acknowledgedIds = [];
     this.records = mapCollections(() => new Map());
     this.shards = mapCollections((): Shard[] => []);
-    this.storedSegmentIds = mapCollections((): number[] => []);
+    this.isStoredCopyObsolete = true;
   }
 
   applyUpdate(update: RecordUpdate): void {
@@ -106,6 +107,10 @@ export class LocalCopy {
 
   /** The records, the version and the acknowledged ids are stored together or not at all. */
   async saveChanges(): Promise<void> {
+    // Two whole copies may not fit in storage.
+    if (this.isStoredCopyObsolete) await this.storage.removeAllSegments();
+    this.isStoredCopyObsolete = false;
+
     const allShards = COLLECTION_NAMES.flatMap((name) => {
       this.shards[name] = this.shards[name].filter((shard) => shard.recordIds.size > 0);
       return this.shards[name].map((shard) => ({

@@ -71,6 +71,12 @@ export class SegmentedStorage {
     await this.removeSegments([...this.storedIds].filter((id) => !usedIds.has(id)));
   }
 
+  async removeAllSegments(): Promise<void> {
+    if (this.storedIds.size === 0) return;
+    await this.storage.removeItem(this.getKey(INDEX_NAME));
+    await this.removeSegments([...this.storedIds]);
+  }
+
   /** A segment that cannot be removed now is removed after the next write. */
   private async removeSegments(ids: number[]): Promise<void> {
     if (ids.length === 0) return;

@@ -1,16 +1,19 @@
 import { z } from 'zod';
 
 /**
- * Objects of one shape, stored by column. A column lists each distinct value once, which makes a
- * shard about a third of its plain JSON and still decodes at the speed of `JSON.parse`.
+ * Objects of one shape, stored by column. A column lists each distinct value once, which keeps a
+ * shard small without the cost of decompressing it in JavaScript at start-up.
  */
 export interface RecordTable {
   rowCount: number;
   columns: Record<string, Column>;
 }
 
-/** `indexes` holds each row's index into `values`. A column of objects is a table of its own. */
-type Column = { values: unknown[]; indexes: number[] } | RecordTable;
+/**
+ * `indexes` holds each row's index into `values`, and is left out when there is one value in all
+ * or one for each row. A column of objects is a table of its own.
+ */
+type Column = { values: unknown[]; indexes?: number[] } | RecordTable;
 
 type Row = Record<string, unknown>;
 
@@ -23,7 +26,7 @@ export const recordTableSchema: z.ZodType<RecordTable> = z.lazy(() =>
     columns: z.record(
       z.string(),
       z.union([
-        z.object({ values: uncheckedArraySchema, indexes: uncheckedArraySchema }),
+        z.object({ values: uncheckedArraySchema, indexes: uncheckedArraySchema.optional() }),
         recordTableSchema,
       ]),
     ),
@@ -45,7 +48,7 @@ function encodeColumn(cells: unknown[]): Column {
     indexesByKey.set(key, index);
     return index;
   });
-  return { values, indexes };
+  return values.length === 1 || values.length === cells.length ? { values } : { values, indexes };
 }
 
 export function encodeTable(rows: Row[]): RecordTable {
@@ -54,16 +57,18 @@ export function encodeTable(rows: Row[]): RecordTable {
   return { rowCount: rows.length, columns: Object.fromEntries(columns) };
 }
 
-function decodeColumn(column: Column): unknown[] {
-  return 'columns' in column
-    ? decodeTable(column)
-    : column.indexes.map((index) => column.values[index]);
+function decodeColumn(column: Column, rowCount: number): unknown[] {
+  if ('columns' in column) return decodeTable(column);
+
+  const { values, indexes } = column;
+  if (indexes) return indexes.map((index) => values[index]);
+  return values.length === 1 ? new Array(rowCount).fill(values[0]) : values;
 }
 
 export function decodeTable({ rowCount, columns }: RecordTable): Row[] {
   const rows = Array.from({ length: rowCount }, (): Row => ({}));
   for (const [field, column] of Object.entries(columns)) {
-    const cells = decodeColumn(column);
+    const cells = decodeColumn(column, rowCount);
     if (cells.length !== rowCount || cells.includes(undefined)) {
       throw new RangeError(`Column ${field} does not have ${rowCount} values`);
     }
