@@ -7,7 +7,8 @@ import { CALLABLE_SCHEMAS } from '@/lib/domain/callables';
 
 /** The app can crash before sign-in. Those reports share one rate limit. */
 const SIGNED_OUT_RATE_LIMIT_ID = 'signed-out';
-const EMAIL_ADDRESS_PATTERN = /[^\s@]+@[^\s@/:]+\.[a-z]{2,}(?![\w:/])/gi;
+/** The look-ahead excludes stack frames, such as `render@main.jsbundle:1:2345`. */
+const EMAIL_ADDRESS_PATTERN = /[^\s@]+@[^\s@/:]+\.[a-z]{2,}(?!\.?\w|:\d)/gi;
 
 function redactEmailAddresses(text: string): string {
   return text.replace(EMAIL_ADDRESS_PATTERN, '[email]');

@@ -76,6 +76,9 @@ async function fetchStatuses(
   } catch (error) {
     if (!(error instanceof APIException)) throw error;
     if (UNKNOWN_PURCHASE_ERRORS.includes(error.apiError)) return null;
+    // Production can refuse the key until the app's first release, which the review precedes.
+    const canTrySandbox = environment === Environment.PRODUCTION && settings.allowsTestPurchases;
+    if (canTrySandbox && error.httpStatusCode === 401) return null;
     throw new Error(`The App Store returned HTTP ${error.httpStatusCode}, code ${error.apiError}`);
   }
 }
