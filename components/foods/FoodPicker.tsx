@@ -6,8 +6,10 @@ import { useSortedFoodTypes } from '@/components/foods/hooks/useSortedFoodTypes'
 import { RecentFoods } from '@/components/foods/RecentFoods';
 import { FieldError } from '@/components/ui/FieldError';
 import { SearchField } from '@/components/ui/SearchField';
+import { useHouseholdClient } from '@/hooks/useHousehold';
 import { useServices } from '@/hooks/useServices';
 import { createCustomFood } from '@/lib/domain/foods/createCustomFood';
+import { listRecentFoodTypes } from '@/lib/domain/foods/listRecentFoodTypes';
 import { searchFoodTypes } from '@/lib/domain/foods/searchFoodTypes';
 import { findByName } from '@/lib/domain/normalizeName';
 import { foodNameSchema, type FoodType } from '@/lib/domain/records/foodType';
@@ -32,10 +34,17 @@ export function FoodPicker({
   error,
 }: FoodPickerProps) {
   const { createId } = useServices();
+  const { store } = useHouseholdClient();
   const foodTypes = useSortedFoodTypes();
+  // Read once, so that a sync does not reorder the tiles just before a tap.
+  const [recentFoodTypes] = useState(() => listRecentFoodTypes(store.getState().data));
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
-  const matches = useMemo(() => searchFoodTypes(foodTypes, query), [foodTypes, query]);
+  const matches = useMemo(() => {
+    const isRecent = ({ id }: FoodType) => recentFoodTypes.some((recent) => recent.id === id);
+    // Among equal matches, the recent foods come first.
+    return searchFoodTypes([...new Set([...foodTypes.filter(isRecent), ...foodTypes])], query);
+  }, [foodTypes, recentFoodTypes, query]);
 
   const customFood = createCustomFood(query);
   const namesake = findByName(foodTypes, query);
@@ -83,7 +92,7 @@ export function FoodPicker({
         />
       )}
       {!isSearching && hasRecentFoods && (
-        <RecentFoods selectedId={value?.id} onSelect={selectFoodType} />
+        <RecentFoods foodTypes={recentFoodTypes} selectedId={value?.id} onSelect={selectFoodType} />
       )}
     </>
   );

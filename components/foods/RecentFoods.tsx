@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Artwork } from '@/components/ui/Artwork';
@@ -8,23 +7,19 @@ import { Touchable } from '@/components/ui/Touchable';
 import { CATEGORY_ARTWORK_IDS } from '@/constants/artwork';
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
-import { useHouseholdClient } from '@/hooks/useHousehold';
-import { listRecentFoodTypes } from '@/lib/domain/foods/listRecentFoodTypes';
 import type { FoodType } from '@/lib/domain/records/foodType';
 
 interface RecentFoodsProps {
+  foodTypes: readonly FoodType[];
   selectedId: string | undefined;
   onSelect: (foodType: FoodType) => void;
 }
 
-const TILE_WIDTH = 74;
+const TILE_WIDTH = 76;
 
-export function RecentFoods({ selectedId, onSelect }: RecentFoodsProps) {
+export function RecentFoods({ foodTypes, selectedId, onSelect }: RecentFoodsProps) {
   const styles = useStyles();
-  const { store } = useHouseholdClient();
   const width = TILE_WIDTH * Math.max(useWindowDimensions().fontScale, 1);
-  // Read once, so that a sync does not reorder the tiles just before a tap.
-  const [foodTypes] = useState(() => listRecentFoodTypes(store.getState().data));
 
   return (
     <ChipRow>
@@ -40,9 +35,11 @@ export function RecentFoods({ selectedId, onSelect }: RecentFoodsProps) {
             artworkId={foodType.artwork_id ?? CATEGORY_ARTWORK_IDS[foodType.category]}
             size={32}
           />
-          <AppText variant="small" tone="secondary" align="center" numberOfLines={2}>
-            {foodType.name}
-          </AppText>
+          <View style={styles.name}>
+            <AppText variant="small" tone="secondary" align="center" numberOfLines={2}>
+              {foodType.name}
+            </AppText>
+          </View>
         </Touchable>
       ))}
     </ChipRow>
@@ -55,11 +52,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: 2,
     paddingTop: 6,
     paddingBottom: SPACING.xs,
-    paddingHorizontal: 1,
+    paddingHorizontal: 3,
     borderRadius: RADII.button,
     borderWidth: 2,
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
+  name: { flexGrow: 1, justifyContent: 'center' },
   selected: { borderColor: colors.primary },
 }));

@@ -35,7 +35,7 @@ export function EditItemForm({ entry }: { entry: InventoryEntry }) {
   );
   const form = useItemForm(initialValues, isPlanned ? original.item.unit : null);
   const submitForm = useSubmitOnce(form.handleSubmit);
-  const { isDirty } = form.formState;
+  const { isDirty, isSubmitting } = form.formState;
   const leaveWithoutAsking = useDiscardGuard(isDirty);
   // The form follows the record until the first change; from then on, `original` is the edit's base.
   if (entry !== original && !isDirty) setOriginal(entry);
@@ -82,7 +82,7 @@ export function EditItemForm({ entry }: { entry: InventoryEntry }) {
         hasRecentFoods={false}
         amountNotice={
           <>
-            <AmountChangeBanner original={original.item} current={entry.item} />
+            {!isSubmitting && <AmountChangeBanner original={original.item} current={entry.item} />}
             {!isPlanned && <ValueChangeBanner form={form} item={original.item} />}
           </>
         }

@@ -60,12 +60,14 @@ export function ItemFields({ form, hasRecentFoods, amountNotice }: ItemFieldsPro
         <LocationRow form={form} />
         <FrozenDateRow form={form} />
         <PriceRow form={form} />
-        <TextRow form={form} name="label" />
-        <TextRow form={form} name="note" />
       </RowGroup>
       {storageMonths !== undefined && (
         <BestBeforeBanner form={form} storageMonths={storageMonths} />
       )}
+      <RowGroup>
+        <TextRow form={form} name="label" />
+        <TextRow form={form} name="note" />
+      </RowGroup>
     </>
   );
 }

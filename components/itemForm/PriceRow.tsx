@@ -52,6 +52,16 @@ export function PriceRow({ form: { control } }: { form: ItemForm }) {
       value={formatPriceSummary(values, formatter)}
       hasError={Boolean(error)}
     >
+      <SegmentedControl
+        label="The price is"
+        variant="inset"
+        options={[
+          { value: 'unit', label: `Per ${getUnitLabel(unit, 1)}` },
+          { value: 'total', label: 'In total' },
+        ]}
+        value={price.mode}
+        onChange={(mode) => changePrice({ mode })}
+      />
       <TextField
         ref={ref}
         label="Price"
@@ -63,16 +73,6 @@ export function PriceRow({ form: { control } }: { form: ItemForm }) {
         value={getPriceText(values, formatter)}
         onChangeText={(text) => changePrice({ text })}
         error={error?.message}
-      />
-      <SegmentedControl
-        label="The price is"
-        variant="inset"
-        options={[
-          { value: 'unit', label: `Per ${getUnitLabel(unit, 1)}` },
-          { value: 'total', label: 'In total' },
-        ]}
-        value={price.mode}
-        onChange={(mode) => changePrice({ mode })}
       />
     </ExpandableRow>
   );

@@ -5,11 +5,10 @@ import { useItemQuestions } from '@/components/inventory/hooks/useItemQuestions'
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHouseholdClient } from '@/hooks/useHousehold';
 import { usePreferencesStore } from '@/hooks/usePreference';
-import { groupEntriesBySection } from '@/lib/domain/inventory/sections';
-import { findInventoryEntry } from '@/lib/domain/inventoryEntries';
+import { getSectionId } from '@/lib/domain/inventory/sections';
 import type { ItemFormOutput } from '@/lib/domain/itemForm/createItemFormSchema';
 import { subtractQuantities } from '@/lib/domain/quantity';
-import type { Item, ItemFields } from '@/lib/domain/records/item';
+import type { Item, ItemFields, ItemLocation } from '@/lib/domain/records/item';
 import type { NewItem } from '@/lib/mutations/commands';
 import { createEdit } from '@/lib/mutations/edits';
 import type { Preferences } from '@/lib/preferences/createPreferencesStore';
@@ -23,17 +22,13 @@ export function useSaveItem() {
   const updatePreferences = useUpdatePreferences();
   const { confirmPlanReduction } = useItemQuestions();
 
-  /** Returns the preferences under which Inventory shows the item's row. */
-  function createRevealPreferences(itemId: string): Partial<Preferences> {
-    const { data } = store.getState();
-    const entry = findInventoryEntry(data, itemId);
-    const [section] = groupEntriesBySection(entry ? [entry] : [], [...data.freezers.values()]);
-    if (!section) return {};
-
+  /** Returns the preferences under which Inventory shows the rows at `location`. */
+  function createRevealPreferences(location: ItemLocation): Partial<Preferences> {
     const { freezerSelection, collapsedSectionIds } = preferencesStore.getState().preferences;
+    const sectionId = getSectionId(location.freezer_id, location.compartment_id);
     return {
-      freezerSelection: freezerSelection === ALL_FREEZERS ? ALL_FREEZERS : section.freezer.id,
-      collapsedSectionIds: collapsedSectionIds.filter((id) => id !== section.id),
+      freezerSelection: freezerSelection === ALL_FREEZERS ? ALL_FREEZERS : location.freezer_id,
+      collapsedSectionIds: collapsedSectionIds.filter((id) => id !== sectionId),
     };
   }
 
@@ -44,7 +39,7 @@ export function useSaveItem() {
     });
     if (isSaved) {
       const lastLocation = { freezer_id, compartment_id };
-      updatePreferences({ ...createRevealPreferences(newItem.id), lastLocation });
+      updatePreferences({ ...createRevealPreferences(lastLocation), lastLocation });
     }
     return isSaved;
   }
@@ -69,7 +64,7 @@ export function useSaveItem() {
       { successMessage: `Saved ${fields.label ?? food.name}` },
     );
     if (isSaved && ('freezer_id' in next || 'compartment_id' in next)) {
-      updatePreferences(createRevealPreferences(item_id));
+      updatePreferences(createRevealPreferences(fields));
     }
     return isSaved;
   }
