@@ -47,7 +47,11 @@ export function InventoryControls({ view, onStartSelection }: InventoryControlsP
               />
             </View>
             {onStartSelection && (
-              <IconButton icon="checkmark-done" label="Select items" onPress={onStartSelection} />
+              <IconButton
+                icon="checkmark-circle-outline"
+                label="Select items"
+                onPress={onStartSelection}
+              />
             )}
           </View>
           <FilterChips view={view} />

@@ -8,6 +8,7 @@ export function InventoryHeader(props: { title: string; subtitle?: ReactNode }) 
   return (
     <TabHeader
       {...props}
+      isSubtitleWide
       actions={
         <>
           <IconButton

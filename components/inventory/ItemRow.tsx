@@ -107,7 +107,6 @@ export const ItemRow = memo(function ItemRow({
           />
         ),
         onPress: () => router.navigate({ pathname: '/items/[id]', params: { id: item.id } }),
-        onLongPress: () => onSelect([entry], true),
       };
 
   return (
@@ -121,6 +120,8 @@ export const ItemRow = memo(function ItemRow({
           <ListRow
             {...accessibilityProps}
             {...modeProps}
+            // Set in both modes: without it, releasing the long press would count as a press.
+            onLongPress={() => onSelect([entry], true)}
             aria-label={accessibilityLabel}
             title={name}
             subtitle={details.join(' · ')}

@@ -21,6 +21,7 @@ export function SelectionHeader({ selection, visibleEntries }: SelectionHeaderPr
   return (
     <TabHeader
       title="Select"
+      isSubtitleWide
       subtitle={`${formatCount(selectedCount, 'item')} selected${hiddenText}`}
       actions={
         <>

@@ -5,10 +5,16 @@ import { AppText } from '@/components/ui/AppText';
 import { useIsCompactLayout } from '@/components/ui/hooks/useIsCompactLayout';
 import { MAX_FONT_SCALES, SPACING } from '@/constants/theme';
 
-type TabHeaderProps = { title: string; subtitle?: ReactNode; actions?: ReactNode };
+type TabHeaderProps = {
+  title: string;
+  subtitle?: ReactNode;
+  /** Lets the subtitle run under the actions, as it does in a compact layout. */
+  isSubtitleWide?: boolean;
+  actions?: ReactNode;
+};
 
-export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
-  const isCompact = useIsCompactLayout();
+export function TabHeader({ title, subtitle, isSubtitleWide = false, actions }: TabHeaderProps) {
+  const isStacked = useIsCompactLayout() || isSubtitleWide;
   const subtitleText = subtitle ? (
     <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALES.title}>
       {subtitle}
@@ -22,11 +28,11 @@ export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
           <AppText role="heading" variant="largeTitle" numberOfLines={1}>
             {title}
           </AppText>
-          {!isCompact && subtitleText}
+          {!isStacked && subtitleText}
         </View>
         {actions}
       </View>
-      {isCompact && subtitleText}
+      {isStacked && subtitleText}
     </View>
   );
 }
