@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import { FoodPicker } from '@/components/foods/FoodPicker';
+import { useRunCommands } from '@/components/household/hooks/useRunCommands';
+import { useStockRuleForm } from '@/components/stock/hooks/useStockRuleForm';
+import { MinimumCard } from '@/components/stock/MinimumCard';
+import { AppText } from '@/components/ui/AppText';
+import { BottomActionBar } from '@/components/ui/BottomActionBar';
+import { Button } from '@/components/ui/Button';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { useDiscardGuard } from '@/components/ui/hooks/useDiscardGuard';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useRequestNotificationPermission } from '@/hooks/useRequestNotificationPermission';
+import { useServices } from '@/hooks/useServices';
+import { getDefaultQuantity } from '@/lib/domain/quantity';
+import type { FoodReference } from '@/lib/mutations/commands';
+
+export default function AddStockRuleScreen() {
+  const { createId } = useServices();
+  const { formatDecimalInput } = useFormatter();
+  const [id] = useState(() => createId());
+  const [food, setFood] = useState<FoodReference | null>(null);
+  const form = useStockRuleForm({ min_quantity: 1, unit: 'pack' });
+  const runCommands = useRunCommands();
+  const requestNotificationPermission = useRequestNotificationPermission();
+  const leaveWithoutAsking = useDiscardGuard(food !== null);
+
+  function selectFood(selectedFood: FoodReference) {
+    const unit = selectedFood.default_unit;
+    setFood(selectedFood);
+    form.reset({ unit, min_quantity: formatDecimalInput(getDefaultQuantity(unit)) });
+  }
+
+  const saveRule = form.handleSubmit(async (fields) => {
+    if (!food) return;
+    const isSaved = await runCommands(
+      [{ type: 'createStockRule', arguments: { id, food, fields } }],
+      {
+        onRejection: (message) => form.setError('unit', { message }),
+      },
+    );
+    if (!isSaved) return;
+    leaveWithoutAsking();
+    await requestNotificationPermission();
+  });
+
+  return (
+    <FormScreen
+      header={<StackHeader title="Add minimum" leading="close" />}
+      footer={
+        <BottomActionBar>
+          <Button label="Save" isDisabled={!food} onPress={saveRule} />
+        </BottomActionBar>
+      }
+    >
+      <FoodPicker value={food} onChange={selectFood} />
+      {food ? (
+        <MinimumCard form={form} food={food} />
+      ) : (
+        <AppText tone="secondary" align="center">
+          Choose a food that you always want in the freezer.
+        </AppText>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Formatter } from '@/lib/domain/createFormatter';
+import { formatLocation } from '@/lib/domain/locations';
+import type { HouseholdData } from '@/lib/domain/records/householdData';
+import type { ItemEvent, ItemEventType } from '@/lib/domain/records/itemEvent';
+import type { UserProfile } from '@/lib/domain/records/userProfile';
+
+const EVENT_VERBS: Record<ItemEventType, string> = {
+  added: 'added',
+  taken_out: 'took out',
+  cooked: 'cooked',
+  discarded: 'threw away',
+  deleted: 'deleted',
+  moved: 'moved',
+  adjusted: 'changed it to',
+};
+
+interface EventContext {
+  members: readonly UserProfile[];
+  freezers: HouseholdData['freezers'];
+  formatter: Formatter;
+}
+
+function getEventQuantity({ type, item, destination, quantity_delta }: ItemEvent): number {
+  if (type === 'adjusted') return item.quantity;
+  return destination?.quantity ?? Math.abs(quantity_delta);
+}
+
+/** Returns a sentence such as "Anna moved 2 packs to Chest, Top". */
+export function describeEvent(
+  event: ItemEvent,
+  { members, freezers, formatter }: EventContext,
+): string {
+  const { type, author_id, item, destination } = event;
+  const authorName = members.find(({ id }) => id === author_id)?.display_name ?? 'Former member';
+  const amount = formatter.formatQuantity(getEventQuantity(event), item.unit);
+  const sentence = `${authorName} ${EVENT_VERBS[type]} ${amount}`;
+
+  const freezer = destination && freezers.get(destination.freezer_id);
+  return freezer
+    ? `${sentence} to ${formatLocation(freezer, destination.compartment_id)}`
+    : sentence;
+}
+
+export function canRestoreEvent({ type, quantity_delta, is_undone }: ItemEvent): boolean {
+  return !is_undone && quantity_delta < 0 && type !== 'adjusted';
+}

@@ -1,0 +1,91 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+
+import { buildItem, buildStockRule } from '@/test/support/builders';
+import { expectAccessibleControls } from '@/test/support/expectAccessibleControls';
+import { fillField, pressButton } from '@/test/support/interactions';
+import { renderHouseholdApp } from '@/test/support/renderApp';
+
+function renderShortfall(initialUrl) {
+  const items = [buildItem({ quantity: 1, unit_price: 45 })];
+  return renderHouseholdApp({
+    records: { items, stockRules: [buildStockRule({ min_quantity: 3 })] },
+    initialUrl,
+  });
+}
+
+test('acceptance check 8: a minimum of 2 with 1 in stock is below, with a shortfall of 1', async () => {
+  await renderHouseholdApp({
+    records: { items: [buildItem({ quantity: 1 })] },
+    initialUrl: '/stock',
+  });
+
+  await pressButton('Add a minimum');
+  await pressButton('Minced beef');
+  await fillField('Minimum', '2');
+  await pressButton('Save');
+  expect(await screen.findByText('Below · buy 1')).toBeOnTheScreen();
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Shopping list (1)' }));
+  expect(await screen.findByText('Buy 1 pack')).toBeOnTheScreen();
+});
+
+test('gives every control a role and a label', async () => {
+  await renderShortfall('/stock');
+  await screen.findByText('Running low');
+
+  expectAccessibleControls();
+});
+
+test('refuses a second minimum for the same food and unit', async () => {
+  await renderShortfall('/stock-rules/new');
+
+  await pressButton('Minced beef');
+  await pressButton('Save');
+
+  expect(await screen.findByText(/already has a minimum/)).toBeOnTheScreen();
+});
+
+test('shows OK after the minimum is lowered', async () => {
+  await renderShortfall('/stock');
+
+  await pressButton(/Minced beef/);
+  await fillField('Minimum', '1');
+  await pressButton('Save');
+
+  expect(await screen.findByText('OK')).toBeOnTheScreen();
+});
+
+test('brings a deleted minimum back with Undo', async () => {
+  await renderShortfall('/stock');
+  await pressButton(/Minced beef/);
+  await pressButton('Delete');
+  await screen.findByText('Never run out');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('Below · buy 2')).toBeOnTheScreen();
+});
+
+test('adds the shortfall at the last location and price when a line is ticked offline', async () => {
+  const { device } = await renderShortfall('/stock?view=shopping');
+  device.setConnected(false);
+
+  await pressButton('Bought 2 packs of Minced beef');
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect([...device.getHouseholdState().data.items.values()]).toContainEqual(
+      expect.objectContaining({ quantity: 2, unit_price: 45, compartment_id: 'top' }),
+    ),
+  );
+});
+
+test('shares the shopping list as text', async () => {
+  const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await renderShortfall('/stock?view=shopping');
+
+  await pressButton('Share the list');
+
+  expect(shareSpy).toHaveBeenCalledWith({ message: 'For the freezer:\n• Minced beef, 2 packs' });
+});
