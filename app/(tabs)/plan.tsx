@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { HouseholdLoadingState } from '@/components/household/HouseholdLoadingState';
 import { useSelectedWeek } from '@/components/meals/hooks/useSelectedWeek';
+import { FirstMealPrompt } from '@/components/meals/plan/FirstMealPrompt';
 import { OverdueMealsBanner } from '@/components/meals/plan/OverdueMealsBanner';
 import { WeekAgenda } from '@/components/meals/plan/WeekAgenda';
 import { WeekStrip } from '@/components/meals/plan/WeekStrip';
@@ -61,6 +62,7 @@ export default function MealPlanScreen() {
     >
       <WeekStrip days={days} selectedDate={selectedDate} onSelectDate={selectDate} />
       {isCurrentWeek && <OverdueMealsBanner mealPlans={listOverdueMeals(mealPlans, weekStart)} />}
+      {isLoaded && mealPlans.length === 0 && <FirstMealPrompt />}
       {isLoaded ? (
         <WeekAgenda key={weekStart} days={days} selectedDate={selectedDate} selection={selection} />
       ) : (

@@ -3,7 +3,7 @@ import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
 import { MealActionBar } from '@/components/meals/detail/MealActionBar';
 import { MealLinesSection } from '@/components/meals/detail/MealLinesSection';
 import { MealRecipeSection } from '@/components/meals/detail/MealRecipeSection';
-import { useFoodArtwork } from '@/components/meals/hooks/useFoodArtwork';
+import { useMealArtwork } from '@/components/meals/hooks/useMealArtwork';
 import { useMealMenu } from '@/components/meals/hooks/useMealMenu';
 import { MealStageBanner } from '@/components/meals/MealStageBanner';
 import { DetailHero } from '@/components/ui/DetailHero';
@@ -22,7 +22,7 @@ export function MealDetail({ mealPlan }: { mealPlan: MealPlan }) {
   const refreshControl = useRefreshControl();
   const openForm = useOpenForm();
   const openMenu = useMealMenu(mealPlan);
-  const artworkProps = useFoodArtwork(mealPlan.lines[0]?.food_type_id);
+  const artworkProps = useMealArtwork(mealPlan);
 
   const actions = (
     <>

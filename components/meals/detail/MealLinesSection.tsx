@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { FoodTypeTile } from '@/components/meals/FoodTypeTile';
+import { FoodTile } from '@/components/household/FoodTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
@@ -32,7 +32,7 @@ function MealLineRow({ line }: { line: MealLine }) {
 
   return (
     <ListRow
-      leading={<FoodTypeTile foodTypeId={entry?.foodType.id ?? line.food_type_id} />}
+      leading={<FoodTile foodTypeId={entry?.foodType.id ?? line.food_type_id} />}
       title={entry?.name ?? line.food_name}
       subtitle={`${formatQuantity(line.quantity, line.unit)} · ${location || 'none left'}`}
       onPress={entry ? () => router.navigate(`/items/${line.item_id}`) : undefined}

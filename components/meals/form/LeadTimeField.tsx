@@ -5,6 +5,7 @@ import type { MealFormControl } from '@/components/meals/form/MealFormControl';
 import { StepperRow } from '@/components/meals/form/StepperRow';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
+import { QuantityStepper } from '@/components/ui/QuantityStepper';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow, useToday } from '@/hooks/useTime';
@@ -28,16 +29,20 @@ export function LeadTimeField({ control }: { control: MealFormControl }) {
       <StepperRow
         title="Thaw for"
         unitLabel={enteredHours === 1 ? 'hour' : 'hours'}
-        label="Hours to thaw"
-        keyboardType="number-pad"
-        value={field.value}
         error={fieldState.error?.message}
-        onChangeText={field.onChange}
-        canDecrement={previousHours !== null}
-        canIncrement={nextHours !== null}
-        onDecrement={() => field.onChange(String(previousHours))}
-        onIncrement={() => field.onChange(String(nextHours))}
-      />
+      >
+        <QuantityStepper
+          size="small"
+          label="Hours to thaw"
+          keyboardType="number-pad"
+          value={field.value}
+          onChangeText={field.onChange}
+          canDecrement={previousHours !== null}
+          canIncrement={nextHours !== null}
+          onDecrement={() => field.onChange(String(previousHours))}
+          onIncrement={() => field.onChange(String(nextHours))}
+        />
+      </StepperRow>
       {isValid && <TakeOutBanner takeOutTime={calculateReminderTime(date, slot, enteredHours)} />}
     </Card>
   );

@@ -1,7 +1,8 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { FoodTypeTile } from '@/components/meals/FoodTypeTile';
+import { AmountStepper } from '@/components/household/AmountStepper';
+import { FoodTile } from '@/components/household/FoodTile';
 import type { MealFormControl } from '@/components/meals/form/MealFormControl';
 import { StepperRow } from '@/components/meals/form/StepperRow';
 import { IconButton } from '@/components/ui/IconButton';
@@ -14,7 +15,6 @@ import { getUnitLabel } from '@/lib/domain/createFormatter';
 import type { MealFormLine } from '@/lib/domain/meals/mealForm';
 import { formatFreeQuantity, formatLineLocations } from '@/lib/domain/meals/mealText';
 import { parseDecimal } from '@/lib/domain/parseDecimal';
-import { stepQuantity } from '@/lib/domain/quantity';
 
 interface MealLineFieldProps {
   control: MealFormControl;
@@ -40,15 +40,11 @@ export function MealLineField({
   const name = entry?.name ?? line.food_name;
   const maxQuantity = freeQuantity ?? 0;
   const quantity = parseDecimal(field.value) ?? 0;
-  const getSteppedQuantity = (direction: 1 | -1) =>
-    Math.min(stepQuantity(quantity, line.unit, direction), maxQuantity);
-  const applyStep = (direction: 1 | -1) =>
-    field.onChange(formatter.formatDecimalInput(getSteppedQuantity(direction)));
 
   return (
     <>
       <ListRow
-        leading={<FoodTypeTile foodTypeId={entry?.foodType.id ?? line.food_type_id} />}
+        leading={<FoodTile foodTypeId={entry?.foodType.id ?? line.food_type_id} />}
         title={name}
         subtitle={
           entry
@@ -70,15 +66,17 @@ export function MealLineField({
         <StepperRow
           title="Use"
           unitLabel={getUnitLabel(line.unit, quantity)}
-          label={`Amount of ${name}`}
-          value={field.value}
           error={fieldState.error?.message}
-          onChangeText={field.onChange}
-          canDecrement={maxQuantity > 0 && getSteppedQuantity(-1) < quantity}
-          canIncrement={quantity < maxQuantity}
-          onDecrement={() => applyStep(-1)}
-          onIncrement={() => applyStep(1)}
-        />
+        >
+          <AmountStepper
+            size="small"
+            label={`Amount of ${name}`}
+            value={field.value}
+            unit={line.unit}
+            maxQuantity={maxQuantity}
+            onChange={field.onChange}
+          />
+        </StepperRow>
       </View>
     </>
   );

@@ -1,22 +1,23 @@
-import type { ComponentProps } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/FieldError';
-import { QuantityStepper } from '@/components/ui/QuantityStepper';
 import { SPACING } from '@/constants/theme';
 
-type StepperRowProps = ComponentProps<typeof QuantityStepper> & {
+type StepperRowProps = {
   title: string;
   unitLabel: string;
+  error?: string;
+  children: ReactNode;
 };
 
-export function StepperRow({ title, unitLabel, error, ...stepperProps }: StepperRowProps) {
+export function StepperRow({ title, unitLabel, error, children }: StepperRowProps) {
   return (
     <View>
       <View style={styles.row}>
         <AppText style={styles.title}>{title}</AppText>
-        <QuantityStepper size="small" {...stepperProps} />
+        {children}
         <AppText variant="label" tone="secondary" style={styles.unit}>
           {unitLabel}
         </AppText>

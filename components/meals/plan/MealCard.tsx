@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FoodTypeTile } from '@/components/meals/FoodTypeTile';
 import { useMealActions } from '@/components/meals/hooks/useMealActions';
+import { useMealArtwork } from '@/components/meals/hooks/useMealArtwork';
 import { useMealStage } from '@/components/meals/hooks/useMealStage';
 import { MealStageBanner } from '@/components/meals/MealStageBanner';
+import { ArtworkTile } from '@/components/ui/ArtworkTile';
 import { Badge } from '@/components/ui/Badge';
 import type { LabeledAction } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -23,6 +24,7 @@ export const MealCard = memo(function MealCard({ mealPlan }: { mealPlan: MealPla
   const formatter = useFormatter();
   const { stage, stageText } = useMealStage(mealPlan);
   const { cookMeal, setThawing, freezeLeftovers } = useMealActions();
+  const artworkProps = useMealArtwork(mealPlan);
   const title = getMealTitle(mealPlan);
 
   const takeOutAction = { label: 'Taken out', onPress: () => setThawing(mealPlan, true) };
@@ -40,7 +42,7 @@ export const MealCard = memo(function MealCard({ mealPlan }: { mealPlan: MealPla
     <Card style={styles.card}>
       <View style={styles.row}>
         <ListRow
-          leading={<FoodTypeTile foodTypeId={mealPlan.lines[0]?.food_type_id} size={TILE_SIZE} />}
+          leading={<ArtworkTile {...artworkProps} size={TILE_SIZE} />}
           title={title}
           subtitle={formatMealSummary(mealPlan, formatter)}
           trailing={stage === 'cancelled' && <Badge label={stageText} />}

@@ -6,6 +6,7 @@ import { DaySection } from '@/components/meals/plan/DaySection';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingAddButton';
 import { SPACING } from '@/constants/theme';
 import type { AgendaDay } from '@/lib/domain/meals/agenda';
+import { DAYS_PER_WEEK } from '@/lib/domain/meals/weeks';
 
 type WeekAgendaProps = {
   days: AgendaDay[];
@@ -18,19 +19,24 @@ type WeekAgendaProps = {
 export function WeekAgenda({ days, selectedDate, selection }: WeekAgendaProps) {
   const refreshControl = useRefreshControl();
   const scrollViewRef = useRef<ScrollView>(null);
-  const heightsByDate = useRef(new Map<string, number>());
   const hasScrolled = useRef(false);
-  const [isMeasured, setIsMeasured] = useState(false);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [heightsByDate, setHeightsByDate] = useState<Record<string, number>>({});
+  const isMeasured = viewportHeight > 0 && days.every(({ date }) => date in heightsByDate);
 
   function recordHeight(date: string, height: number) {
-    heightsByDate.current.set(date, height);
-    if (heightsByDate.current.size >= days.length) setIsMeasured(true);
+    setHeightsByDate((heights) => ({ ...heights, [date]: height }));
   }
 
+  function sumHeights(earlierDays: AgendaDay[]): number {
+    return earlierDays.reduce((sum, { date }) => sum + (heightsByDate[date] ?? 0), 0);
+  }
+
+  // Lets even the week's last day scroll to the top.
+  const minHeight = sumHeights(days.slice(0, DAYS_PER_WEEK - 1)) + viewportHeight;
+
   const scrollToSelectedDate = useEffectEvent(() => {
-    const y = days
-      .filter(({ date }) => date < selectedDate)
-      .reduce((sum, { date }) => sum + (heightsByDate.current.get(date) ?? 0), 0);
+    const y = sumHeights(days.filter(({ date }) => date < selectedDate));
     scrollViewRef.current?.scrollTo({ y, animated: hasScrolled.current });
     hasScrolled.current = true;
   });
@@ -43,7 +49,8 @@ export function WeekAgenda({ days, selectedDate, selection }: WeekAgendaProps) {
     <ScrollView
       ref={scrollViewRef}
       refreshControl={refreshControl}
-      contentContainerStyle={styles.content}
+      onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+      contentContainerStyle={[styles.content, { minHeight }]}
     >
       {days.map((day) => (
         <View

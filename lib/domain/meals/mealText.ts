@@ -6,6 +6,8 @@ import type { HouseholdData } from '@/lib/domain/records/householdData';
 import type { Item } from '@/lib/domain/records/item';
 import type { MealLine, MealPlan } from '@/lib/domain/records/mealPlan';
 
+const MAX_SUMMARY_LINE_COUNT = 2;
+
 function isAdjacentDay(date: string, today: string): boolean {
   return Math.abs(countDaysBetween(today, date)) <= 1;
 }
@@ -40,15 +42,21 @@ export function formatMealTime(
   return `${MEAL_SLOT_LABELS[slot]} ${isAdjacentDay(date, today) ? day : `on ${day}`}`;
 }
 
+function appendOmittedCount(text: string, omittedCount: number): string {
+  return omittedCount > 0 ? `${text} + ${omittedCount} more` : text;
+}
+
 /** Returns "Lunch · 1 pack Prawns, 1 pack Peas", without a lone food that the title names. */
 export function formatMealSummary(mealPlan: MealPlan, formatter: Formatter): string {
   const { slot, lines } = mealPlan;
-  const amounts = lines.map(({ quantity, unit, food_name }) => {
-    const amount = formatter.formatQuantity(quantity, unit);
+  const amounts = lines.slice(0, MAX_SUMMARY_LINE_COUNT).map(({ quantity, unit, food_name }) => {
+    // No-break spaces keep an amount on the same line as its food.
+    const amount = formatter.formatQuantity(quantity, unit).replace(' ', '\u00A0');
     const isNamedByTitle = lines.length === 1 && food_name === getMealTitle(mealPlan);
-    return isNamedByTitle ? amount : `${amount} ${food_name}`;
+    return isNamedByTitle ? amount : `${amount}\u00A0${food_name}`;
   });
-  return [MEAL_SLOT_LABELS[slot], amounts.join(', ')].filter(Boolean).join(' · ');
+  const amountsText = appendOmittedCount(amounts.join(', '), lines.length - amounts.length);
+  return [MEAL_SLOT_LABELS[slot], amountsText].filter(Boolean).join(' · ');
 }
 
 /** Returns "Chest, Top", or "Chest, Top + 1 more" when the items are in several locations. */
@@ -63,7 +71,7 @@ export function formatLineLocations(
     if (item && freezer) locations.add(formatLocation(freezer, item.compartment_id));
   }
   const [firstLocation = ''] = locations;
-  return locations.size > 1 ? `${firstLocation} + ${locations.size - 1} more` : firstLocation;
+  return appendOmittedCount(firstLocation, locations.size - 1);
 }
 
 /** Returns "2 packs free", "1 of 2 packs free" or "All planned". */
