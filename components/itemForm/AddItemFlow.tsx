@@ -6,7 +6,7 @@ import { useHouseholdClient } from '@/hooks/useHousehold';
 import { usePreferencesStore } from '@/hooks/usePreference';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useTime';
-import { createNewItemValues } from '@/lib/domain/itemForm/initialValues';
+import { createNewItemValues } from '@/lib/itemForm/initialValues';
 
 /** Shows a new form for each item. `routeParams` fill only the first one. */
 export function AddItemFlow({ routeParams }: { routeParams: object }) {

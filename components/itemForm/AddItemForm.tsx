@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { useDiscardGuard } from '@/components/ui/hooks/useDiscardGuard';
 import { StackHeader } from '@/components/ui/StackHeader';
-import type { ItemFormValues } from '@/lib/domain/itemForm/createItemFormSchema';
+import type { ItemFormValues } from '@/lib/itemForm/createItemFormSchema';
 
 interface AddItemFormProps {
   itemId: string;

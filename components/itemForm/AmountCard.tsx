@@ -2,26 +2,21 @@ import { useFormState, useWatch } from 'react-hook-form';
 
 import { StorageMonthsField } from '@/components/foods/StorageMonthsField';
 import { UnitSelector } from '@/components/foods/UnitSelector';
+import { AmountStepper } from '@/components/household/AmountStepper';
 import { ChosenFood } from '@/components/itemForm/ChosenFood';
 import { useFieldChanges } from '@/components/itemForm/hooks/useFieldChanges';
 import type { ItemForm } from '@/components/itemForm/hooks/useItemForm';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
-import { QuantityStepper } from '@/components/ui/QuantityStepper';
-import { useFormatter } from '@/hooks/useFormatter';
-import { parseDecimal } from '@/lib/domain/parseDecimal';
-import { stepQuantity } from '@/lib/domain/quantity';
 
 export function AmountCard({ form, isNewFood }: { form: ItemForm; isNewFood: boolean }) {
   const { control, setValue } = form;
-  const { formatDecimalInput } = useFormatter();
   const { changeQuantity, changeUnit } = useFieldChanges(form);
   const { errors } = useFormState({ control });
-  const [food, storageMonths, quantityText, unit] = useWatch({
+  const [food, storageMonths, quantity, unit] = useWatch({
     control,
     name: ['food', 'storageMonths', 'quantity', 'unit'],
   });
-  const quantity = parseDecimal(quantityText) ?? 0;
 
   function changeStorageMonths(text: string) {
     setValue('storageMonths', text, { shouldDirty: true, shouldValidate: true });
@@ -37,13 +32,11 @@ export function AmountCard({ form, isNewFood }: { form: ItemForm; isNewFood: boo
           error={errors.storageMonths?.message}
         />
       )}
-      <QuantityStepper
+      <AmountStepper
         label="Quantity"
-        value={quantityText}
-        onChangeText={changeQuantity}
-        canDecrement={stepQuantity(quantity, unit, -1) < quantity}
-        onDecrement={() => changeQuantity(formatDecimalInput(stepQuantity(quantity, unit, -1)))}
-        onIncrement={() => changeQuantity(formatDecimalInput(stepQuantity(quantity, unit, 1)))}
+        value={quantity}
+        unit={unit}
+        onChange={changeQuantity}
         error={errors.quantity?.message}
       />
       <UnitSelector value={unit} onChange={changeUnit} />

@@ -17,8 +17,8 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHouseholdClient, useRecords } from '@/hooks/useHousehold';
 import type { InventoryEntry } from '@/lib/domain/inventoryEntries';
-import { createEditItemValues } from '@/lib/domain/itemForm/initialValues';
 import { listPlannedUses } from '@/lib/domain/plannedQuantities';
+import { createEditItemValues } from '@/lib/itemForm/initialValues';
 
 export function EditItemForm({ entry }: { entry: InventoryEntry }) {
   const itemId = entry.item.id;

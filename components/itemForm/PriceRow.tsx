@@ -7,10 +7,10 @@ import { TextField } from '@/components/ui/TextField';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHousehold } from '@/hooks/useHousehold';
 import { type Formatter, getUnitLabel } from '@/lib/domain/createFormatter';
-import { calculateFormAmounts } from '@/lib/domain/itemForm/calculateFormAmounts';
-import type { ItemFormValues } from '@/lib/domain/itemForm/createItemFormSchema';
-import { calculateInitialAmount, type PriceInput } from '@/lib/domain/itemForm/priceInput';
 import { isCountableUnit } from '@/lib/domain/quantity';
+import { calculateFormAmounts } from '@/lib/itemForm/calculateFormAmounts';
+import type { ItemFormValues } from '@/lib/itemForm/createItemFormSchema';
+import { calculateInitialAmount, type PriceInput } from '@/lib/itemForm/priceInput';
 
 type PriceValues = Pick<ItemFormValues, 'quantity' | 'unit' | 'price'>;
 

@@ -3,9 +3,9 @@ import { useWatch } from 'react-hook-form';
 import type { ItemForm } from '@/components/itemForm/hooks/useItemForm';
 import { Banner } from '@/components/ui/Banner';
 import { useFormatter } from '@/hooks/useFormatter';
-import { calculateFormAmounts } from '@/lib/domain/itemForm/calculateFormAmounts';
 import type { Item } from '@/lib/domain/records/item';
 import { calculateItemValue } from '@/lib/domain/value';
+import { calculateFormAmounts } from '@/lib/itemForm/calculateFormAmounts';
 
 /** Shows what a change of unit does to the value, since the unit price stays the same number. */
 export function ValueChangeBanner({ form, item }: { form: ItemForm; item: Item }) {

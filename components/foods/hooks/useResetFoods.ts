@@ -1,6 +1,6 @@
+import { describeRedatedItems } from '@/components/foods/foodMessages';
 import { useRunCommands } from '@/components/household/hooks/useRunCommands';
 import { useWriteGuard } from '@/components/household/hooks/useWriteGuard';
-import { describeRedatedItems } from '@/components/foods/foodMessages';
 import { useConfirm } from '@/components/ui/hooks/useConfirm';
 import { useToast } from '@/components/ui/hooks/useToast';
 import { useFormatter } from '@/hooks/useFormatter';

@@ -1,10 +1,10 @@
 import type { ItemForm } from '@/components/itemForm/hooks/useItemForm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHouseholdClient } from '@/hooks/useHousehold';
-import { getInitialUnit } from '@/lib/domain/itemForm/getInitialUnit';
-import { createPriceInput } from '@/lib/domain/itemForm/priceInput';
 import { getDefaultQuantity } from '@/lib/domain/quantity';
 import type { Unit } from '@/lib/domain/records/fields';
+import { getInitialUnit } from '@/lib/itemForm/getInitialUnit';
+import { createPriceInput } from '@/lib/itemForm/priceInput';
 import type { FoodReference } from '@/lib/mutations/commands';
 
 const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };

@@ -3,12 +3,12 @@ import { useMemo } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useToday } from '@/hooks/useTime';
+import type { Unit } from '@/lib/domain/records/fields';
 import {
   createItemFormSchema,
   type ItemFormOutput,
   type ItemFormValues,
-} from '@/lib/domain/itemForm/createItemFormSchema';
-import type { Unit } from '@/lib/domain/records/fields';
+} from '@/lib/itemForm/createItemFormSchema';
 
 export type ItemForm = UseFormReturn<ItemFormValues, unknown, ItemFormOutput>;
 

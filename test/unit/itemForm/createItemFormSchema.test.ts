@@ -1,7 +1,7 @@
 import { createFormatter } from '@/lib/domain/createFormatter';
 import { getInventoryEntry } from '@/lib/domain/inventoryEntries';
-import { createItemFormSchema } from '@/lib/domain/itemForm/createItemFormSchema';
-import { createEditItemValues } from '@/lib/domain/itemForm/initialValues';
+import { createItemFormSchema } from '@/lib/itemForm/createItemFormSchema';
+import { createEditItemValues } from '@/lib/itemForm/initialValues';
 import { calculateItemValue } from '@/lib/domain/value';
 import { buildFoodType, buildItem } from '@/test/support/builders';
 

@@ -1,5 +1,5 @@
 import { createFormatter } from '@/lib/domain/createFormatter';
-import { createNewItemValues } from '@/lib/domain/itemForm/initialValues';
+import { createNewItemValues } from '@/lib/itemForm/initialValues';
 import {
   buildFoodType,
   buildFreezer,

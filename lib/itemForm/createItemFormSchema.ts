@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import { REJECTION_MESSAGES } from '@/constants/rejectionMessages';
 import { storageMonthsInputSchema } from '@/lib/domain/foods/foodFormSchema';
-import { calculateUnitPrice, type PriceInput } from '@/lib/domain/itemForm/priceInput';
 import { createDecimalInputSchema } from '@/lib/domain/parseDecimal';
 import { dateSchema, quantitySchema, type Unit, unitSchema } from '@/lib/domain/records/fields';
 import { itemFieldsSchema, itemLocationSchema, unitPriceSchema } from '@/lib/domain/records/item';
+import { calculateUnitPrice, type PriceInput } from '@/lib/itemForm/priceInput';
 import type { FoodReference, NewItem } from '@/lib/mutations/commands';
 
 export interface ItemFormConstraints {

@@ -3,12 +3,6 @@ import { z } from 'zod';
 import type { Formatter } from '@/lib/domain/createFormatter';
 import { createCustomFood } from '@/lib/domain/foods/createCustomFood';
 import type { InventoryEntry } from '@/lib/domain/inventoryEntries';
-import {
-  type ItemFormValues,
-  quantityInputSchema,
-} from '@/lib/domain/itemForm/createItemFormSchema';
-import { getInitialUnit } from '@/lib/domain/itemForm/getInitialUnit';
-import { createPriceInput } from '@/lib/domain/itemForm/priceInput';
 import { findCompartment, sortFreezers } from '@/lib/domain/locations';
 import { findByName } from '@/lib/domain/normalizeName';
 import { createDecimalInputSchema } from '@/lib/domain/parseDecimal';
@@ -17,6 +11,9 @@ import { idSchema, unitSchema } from '@/lib/domain/records/fields';
 import { DEFAULT_STORAGE_MONTHS, foodNameSchema } from '@/lib/domain/records/foodType';
 import type { HouseholdData } from '@/lib/domain/records/householdData';
 import { itemFieldsSchema, type ItemLocation, unitPriceSchema } from '@/lib/domain/records/item';
+import { type ItemFormValues, quantityInputSchema } from '@/lib/itemForm/createItemFormSchema';
+import { getInitialUnit } from '@/lib/itemForm/getInitialUnit';
+import { createPriceInput } from '@/lib/itemForm/priceInput';
 import { createFoodReference } from '@/lib/mutations/commandBuilders';
 import type { FoodReference } from '@/lib/mutations/commands';
 

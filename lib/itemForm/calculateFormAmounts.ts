@@ -1,10 +1,7 @@
-import {
-  type ItemFormValues,
-  quantityInputSchema,
-} from '@/lib/domain/itemForm/createItemFormSchema';
-import { calculateUnitPrice } from '@/lib/domain/itemForm/priceInput';
 import { unitPriceSchema } from '@/lib/domain/records/item';
 import { calculateItemValue } from '@/lib/domain/value';
+import { type ItemFormValues, quantityInputSchema } from '@/lib/itemForm/createItemFormSchema';
+import { calculateUnitPrice } from '@/lib/itemForm/priceInput';
 
 /** Returns what saving would store. Each amount is null while its input is empty or invalid. */
 export function calculateFormAmounts(values: Pick<ItemFormValues, 'quantity' | 'price'>) {
