@@ -35,7 +35,8 @@ module.exports = {
   // The default leaves one core free, which on two cores runs the suites one at a time.
   maxWorkers: Math.min(4, availableParallelism()),
   projects: [
-    ...['unit', 'rules', 'functions', 'browser'].map(createNodeProject),
+    ...['unit', 'rules', 'browser'].map(createNodeProject),
+    { ...createNodeProject('functions'), runner: '<rootDir>/test/support/SerialRunner.js' },
     { ...createNodeProject('sync'), resolver: '<rootDir>/test/support/resolveDeviceModule.js' },
     ...['ios', 'android'].map(createScreenProject),
   ],

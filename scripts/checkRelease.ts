@@ -29,7 +29,15 @@ function checkAppBundles(outputDirectory: string): void {
   const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   execFileSync(
     'expo',
-    ['export', ...platformArgs, '--no-bytecode', '--source-maps', '--output-dir', outputDirectory],
+    [
+      'export',
+      ...platformArgs,
+      '--no-bytecode',
+      '--no-minify',
+      '--source-maps',
+      '--output-dir',
+      outputDirectory,
+    ],
     { cwd: ROOT_DIRECTORY, env: { ...process.env, EXPO_OFFLINE: '1' }, stdio: 'inherit' },
   );
   for (const platform of PLATFORMS) {

@@ -1,5 +1,5 @@
 import { getAdminFirestore } from '@/dev/adminApp';
-import { callFunctionAs, type Account } from '@/dev/seed/accounts';
+import type { Account } from '@/dev/seed/accounts';
 import { MILLISECONDS_PER_DAY } from '@/lib/domain/dates';
 import { householdSchema, type Household } from '@/lib/domain/records/household';
 import {
@@ -8,6 +8,7 @@ import {
   type RecordChanges,
   type RecordTypes,
 } from '@/lib/domain/records/householdData';
+import type { UserProfile } from '@/lib/domain/records/userProfile';
 
 const RECORDS_PER_COMMIT = 400;
 
@@ -32,9 +33,19 @@ export function setTrialAge(householdId: string, dayCount: number): Promise<void
   return updateHousehold(householdId, { trial_started_at: trialStartedAt });
 }
 
-export async function addMember(householdId: string, account: Account): Promise<void> {
-  const { invite_code: code } = await readHousehold(householdId);
-  await callFunctionAs(account, 'joinHousehold', { code });
+/** Writes what `joinHousehold` would. Concurrent calls of it time out on the emulator's locks. */
+export async function addMember(householdId: string, { id, email }: Account): Promise<void> {
+  const profile: UserProfile = {
+    id,
+    email,
+    email_confirmed: true,
+    display_name: email.slice(0, email.indexOf('@')),
+    household_id: householdId,
+    role: 'member',
+    joined_at: Date.now(),
+    created_at: Date.now(),
+  };
+  await getAdminFirestore().collection('users').doc(id).set(profile);
 }
 
 /** Returns the records on the server, without the deleted ones. */

@@ -31,11 +31,9 @@ jest.mock('expo-localization', () => {
   };
 });
 
-// Not hoisted, so it replaces the mock that expo-router's testing library has just registered.
-jest.doMock('react-native-reanimated', () => ({
-  ...require('react-native-reanimated/mock'),
-  useReducedMotion: () => true,
-}));
+// expo-router's testing library installs Reanimated's own mock, which lacks this hook.
+Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: () => true });
+
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
