@@ -18,6 +18,7 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Recipe } from '@/lib/domain/recipe';
+import { formatStep } from '@/lib/domain/recipes/recipeText';
 import type { MealPlan } from '@/lib/domain/records/mealPlan';
 
 type CookingModeProps = { recipe: Recipe; servingCount: number; mealPlan: MealPlan | null };
@@ -68,7 +69,7 @@ export function CookingMode({ recipe, servingCount, mealPlan }: CookingModeProps
           Step {stepIndex + 1} of {steps.length}
         </AppText>
         <ProgressBar label="Recipe progress" progress={(stepIndex + 1) / steps.length} />
-        <AppText style={styles.step}>{steps[stepIndex]}</AppText>
+        <AppText style={styles.step}>{formatStep(steps[stepIndex] ?? '')}</AppText>
       </Card>
       <Button
         label="Ingredients"

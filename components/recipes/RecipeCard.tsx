@@ -19,8 +19,6 @@ interface RecipeCardProps {
   onOpen: () => void;
 }
 
-const IMAGE_ASPECT_RATIO = 780 / 366;
-
 export function RecipeCard({ suggestion, plannedFoodCount, isAttached, onOpen }: RecipeCardProps) {
   const { recipe, matches } = suggestion;
   const isCompact = useIsCompactLayout();
@@ -29,7 +27,7 @@ export function RecipeCard({ suggestion, plannedFoodCount, isAttached, onOpen }:
     <Card style={styles.card}>
       {/* A larger target for the thumb; screen readers use the button. */}
       <Touchable accessible={false} onPress={onOpen} style={styles.image}>
-        <RecipeImage recipe={recipe} aspectRatio={IMAGE_ASPECT_RATIO} />
+        <RecipeImage recipe={recipe} />
       </Touchable>
       <View style={styles.body}>
         <View style={[styles.summary, !isCompact && styles.summaryRow]}>

@@ -18,9 +18,8 @@ import type { Recipe } from '@/lib/domain/recipe';
 
 type RecipeHeroScreenProps = { recipe: Recipe; footer: ReactNode; children: ReactNode };
 
-const HERO_ASPECT_RATIO = 1.9;
 /** The scroll offset at which the image is gone and the title has reached the header. */
-const COLLAPSE_OFFSET = 200;
+const COLLAPSE_OFFSET = 180;
 const TITLE_FADE_DISTANCE = 40;
 
 /** The image shrinks and fades as it scrolls away, and the header takes over the title. */
@@ -63,7 +62,7 @@ export function RecipeHeroScreen({ recipe, footer, children }: RecipeHeroScreenP
         contentContainerStyle={contentStyle}
       >
         <Animated.View style={[styles.hero, heroStyle]}>
-          <RecipeImage recipe={recipe} aspectRatio={HERO_ASPECT_RATIO} />
+          <RecipeImage recipe={recipe} />
         </Animated.View>
         <AppText role="heading" variant="largeTitle" style={styles.title}>
           {recipe.title}

@@ -3,19 +3,18 @@ import { StyleSheet } from 'react-native';
 
 import type { Recipe } from '@/lib/domain/recipe';
 
-/** The dish is in the middle of a wide image, so a taller `aspectRatio` crops only the sides. */
-export function RecipeImage({ recipe, aspectRatio }: { recipe: Recipe; aspectRatio: number }) {
+export function RecipeImage({ recipe }: { recipe: Recipe }) {
   return (
     <Image
       source={{ uri: recipe.image_uri }}
       accessible
       accessibilityLabel={`Picture of ${recipe.title}`}
       contentFit="cover"
-      style={[styles.image, { aspectRatio }]}
+      style={styles.image}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  image: { width: '100%' },
+  image: { width: '100%', aspectRatio: 780 / 366 },
 });

@@ -1,0 +1,56 @@
+import type { Page } from 'playwright-core';
+
+import { writeRecords } from '@/dev/seed/households';
+import { addDays, getLocalDate } from '@/lib/domain/dates';
+import type { Scenario } from '@/test/browser/support/Scenario';
+import { buildMealPlan } from '@/test/support/builders';
+
+function clickButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name }).first().click();
+}
+
+async function openPicker(page: Page) {
+  await clickButton(page, /Add from the freezer/);
+  await page.getByRole('checkbox').nth(1).click();
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'plan', path: '/plan' },
+  { name: 'plan next week', path: '/plan', steps: (page) => clickButton(page, 'Next week') },
+  { name: 'plan empty', variant: 'empty', path: '/plan' },
+  { name: 'plan long names', variant: 'longNames', path: '/plan' },
+  { name: 'plan offline', variant: 'offline', path: '/plan' },
+  {
+    name: 'plan overdue',
+    path: '/plan',
+    seed: ({ householdId }) =>
+      writeRecords(householdId, {
+        mealPlans: [buildMealPlan({ date: addDays(getLocalDate(new Date()), -8) })],
+      }),
+  },
+  { name: 'form new', path: '/meals/new' },
+  { name: 'form picker', path: '/meals/new', steps: openPicker },
+  { name: 'form picker long names', variant: 'longNames', path: '/meals/new', steps: openPicker },
+  { name: 'form edit', path: '/meals/meal-3/edit' },
+  {
+    name: 'form errors',
+    variant: 'longNames',
+    path: `/meals/new?itemId=item-1&date=${getLocalDate(new Date())}`,
+    async steps(page) {
+      await page.getByRole('textbox', { name: /^Amount of/ }).fill('99');
+      await clickButton(page, 'Save');
+      await page.getByText(/free to plan/).waitFor();
+    },
+  },
+  { name: 'form calendar', path: '/meals/new', steps: (page) => clickButton(page, /Day/) },
+  { name: 'detail planned', path: '/meals/meal-3' },
+  { name: 'detail thawing', variant: 'longNames', path: '/meals/meal-2' },
+  { name: 'detail cooked', path: '/meals/meal-1' },
+  { name: 'detail cancelled', path: '/meals/meal-0' },
+  {
+    name: 'detail menu',
+    path: '/meals/meal-2',
+    steps: (page) => clickButton(page, 'More actions'),
+  },
+  { name: 'detail missing', path: '/meals/unknown' },
+];
