@@ -14,9 +14,9 @@ import { getErrorReason } from '@/lib/services/BackendError';
 import type { Services } from '@/lib/services/Services';
 import type { Membership } from '@/lib/sync/Membership';
 import { pullChanges } from '@/lib/sync/pullChanges';
-import { readReceipts } from '@/lib/sync/readReceipts';
+import { ReceiptTracker } from '@/lib/sync/ReceiptTracker';
 import { listUpdates } from '@/lib/sync/records';
-import type { Acknowledgement, Replica } from '@/lib/sync/Replica';
+import type { Replica } from '@/lib/sync/Replica';
 
 export interface SynchronizerOptions {
   services: Pick<Services, 'backend' | 'clock' | 'crashReporter'>;
@@ -56,13 +56,14 @@ function createConflict(mutation: Mutation, lostCommandJson: string | null): Fai
 
 /** The steps of the sync protocol: pull, acknowledge and push. See docs/architecture.md. */
 export class Synchronizer {
-  /** The queued mutations that are known to have no receipt and no commit in flight. */
-  private readonly unsentIds = new Set<string>();
+  private readonly receipts: ReceiptTracker;
   private isPullRequested = true;
   private announcedVersion = 0;
   private lastDeniedId: string | null = null;
 
-  constructor(private readonly options: SynchronizerOptions) {}
+  constructor(private readonly options: SynchronizerOptions) {
+    this.receipts = new ReceiptTracker(options.backend);
+  }
 
   requestPull(): void {
     this.isPullRequested = true;
@@ -74,7 +75,7 @@ export class Synchronizer {
   }
 
   markAsUnsent(mutations: readonly Mutation[]): void {
-    mutations.forEach(({ id }) => this.unsentIds.add(id));
+    this.receipts.addUnsentMutations(mutations);
   }
 
   /** Resolves with false when there is nothing to do. */
@@ -82,11 +83,11 @@ export class Synchronizer {
     const { replica, isPaused } = this.options;
     await replica.open();
     const [mutation] = replica.getQueuedMutations();
-    const isBehind = this.announcedVersion > replica.getConfirmedState().version;
+    const { version } = replica.getConfirmedState();
     try {
-      if (this.isPullRequested || isBehind) await this.pull();
+      if (this.isPullRequested || this.announcedVersion > version) await this.pull();
       else if (!mutation || isPaused()) return false;
-      else if (this.unsentIds.has(mutation.id)) await this.push(mutation);
+      else if (this.receipts.isAbsentAt(mutation.id, version)) await this.push(mutation);
       else await this.pull();
       return true;
     } catch (error) {
@@ -102,23 +103,15 @@ export class Synchronizer {
     this.announcedVersion = 0;
     const pull = await pullChanges(backend, replica.getConfirmedState().version, services);
 
-    // Receipts are read after the pull: a commit that is still in flight then lands at the next
-    // version or not at all, so it conflicts with a second attempt.
-    const committed: Mutation[] = [];
-    const acknowledgements: Acknowledgement[] = [];
-    let latestReceiptVersion = 0;
-    const uncertain = replica.getQueuedMutations().filter(({ id }) => !this.unsentIds.has(id));
-    await readReceipts(backend, uncertain, ({ mutation, receipt }) => {
-      if (!receipt) return this.markAsUnsent([mutation]);
-      latestReceiptVersion = Math.max(latestReceiptVersion, receipt.version);
-      committed.push(mutation);
-      const failedEdit = createConflict(mutation, receipt.lostCommandJson);
-      acknowledgements.push({ mutationId: mutation.id, failedEdit });
-    });
+    const committed = await this.receipts.findCommitted(replica.getQueuedMutations(), pull.version);
     this.options.onServerReached();
-    if (latestReceiptVersion > pull.version) return this.pull();
+    if (committed.some(({ receipt }) => receipt.version > pull.version)) return this.pull();
 
-    await this.refreshEditedHousehold(committed);
+    await this.refreshEditedHousehold(committed.map(({ mutation }) => mutation));
+    const acknowledgements = committed.map(({ mutation, receipt }) => ({
+      mutationId: mutation.id,
+      failedEdit: createConflict(mutation, receipt.lostCommandJson),
+    }));
     await replica.applyPull(pull, acknowledgements);
   }
 
@@ -140,7 +133,7 @@ export class Synchronizer {
     };
     const updates = listUpdates(commit.changes);
     const failedEdit = createConflict(mutation, commit.lostCommandJson);
-    this.unsentIds.delete(mutation.id);
+    this.receipts.forgetMutation(mutation.id);
     if (updates.length === 0 && Object.keys(commit.householdFields ?? {}).length === 0) {
       return replica.dropMutation(mutation.id, failedEdit);
     }
@@ -150,6 +143,7 @@ export class Synchronizer {
     } catch (error) {
       return this.handleCommitError(mutation, confirmed.version, error);
     }
+    this.receipts.confirmAbsences();
     await this.refreshEditedHousehold([mutation]);
     await replica.applyCommit(
       { version, isSnapshot: false, updates },
@@ -195,7 +189,7 @@ export class Synchronizer {
   }
 
   private async failMutation(mutation: Mutation, rejection: Rejection, error?: unknown) {
-    this.unsentIds.delete(mutation.id);
+    this.receipts.forgetMutation(mutation.id);
     await this.options.replica.dropMutation(mutation.id, { mutation, rejection });
     this.options.services.crashReporter.recordError(
       error ?? new Error(`Replay of ${mutation.type} failed: ${rejection}`),

@@ -72,6 +72,25 @@ describe('exactly once', () => {
     expect(getItem(owner).quantity).toBe(4);
   });
 
+  test('rereads a missing receipt when the timed-out commit lands after the first read', async () => {
+    const { owner } = await createFakeHousehold();
+    owner.network.interceptNext('writeCommit', (sendCommit, name) => {
+      owner.network.interceptNext('readReceipt', async (sendRead) => {
+        const receipt = await sendRead();
+        await sendCommit();
+        await new Promise(setImmediate);
+        return receipt;
+      });
+      return loseRequest(sendCommit, name);
+    });
+    await owner.enqueueCommands(buildTakeOutCommand(null));
+    await owner.synchronize();
+
+    await owner.synchronize();
+
+    expect(owner.getState()).toMatchObject({ pendingMutations: [], failedEdits: [] });
+  });
+
   test('does not repeat the queue of a restored backup', async () => {
     const { owner, getServerItem } = await createFakeHousehold();
     owner.setOnline(false);

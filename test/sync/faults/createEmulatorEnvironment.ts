@@ -10,7 +10,6 @@ import { getAdminFirestore } from '@/dev/adminApp';
 import { connectEmulators } from '@/dev/connectEmulators';
 import { getPortOffset } from '@/dev/emulatorEnvironment';
 import { FIREBASE_OPTIONS, getEmulatorPorts, LOOPBACK_HOST } from '@/dev/emulatorSettings';
-import { callFunctionAs } from '@/dev/seed/accounts';
 import { readHousehold, readRecords, updateHousehold, writeRecords } from '@/dev/seed/households';
 import { createFirebaseBackend } from '@/lib/firebase/createFirebaseBackend';
 import { initializeFirebase } from '@/lib/firebase/initializeFirebase';
@@ -23,7 +22,12 @@ const TICK_MS = 20;
 setLogLevel('silent');
 setLiteLogLevel('silent');
 
-/** The Firebase SDKs, the security rules and the callables, on real time. */
+/** The emulator fails a write, after applying it, when it notifies a listener that is closing. */
+function repeatOnFailure(write: () => Promise<unknown>): Promise<unknown> {
+  return write().catch(write);
+}
+
+/** The Firebase SDKs and the security rules, on real time. */
 export async function createEmulatorEnvironment() {
   const { householdId, owner } = await createTestHousehold();
   // Among hundreds of predefined foods, two devices would seldom pick the same one.
@@ -60,8 +64,13 @@ export async function createEmulatorEnvironment() {
         lostCommandJson: receipt.get('lost_command') ?? null,
       }));
     },
-    updateHousehold: (fields) => updateHousehold(householdId, fields),
-    removeMember: () => callFunctionAs(owner, 'removeMember', { userId: member.id }),
+    updateHousehold: (fields) => repeatOnFailure(() => updateHousehold(householdId, fields)),
+    removeMember: () =>
+      repeatOnFailure(() =>
+        getAdminFirestore()
+          .doc(`users/${member.id}`)
+          .update({ household_id: null, role: null, joined_at: null }),
+      ),
     advanceTick: () => sleep(TICK_MS),
     close: () => Promise.all(apps.map(deleteApp)),
   };
