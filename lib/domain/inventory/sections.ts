@@ -13,7 +13,7 @@ export type InventoryRow =
   | { type: 'section'; key: string; section: InventorySection; isExpanded: boolean }
   | { type: 'item'; key: string; entry: InventoryEntry; isFirst: boolean; isLast: boolean };
 
-function getSectionId(freezerId: string, compartmentId: string | null): string {
+export function getSectionId(freezerId: string, compartmentId: string | null): string {
   return `${freezerId}/${compartmentId ?? ''}`;
 }
 
