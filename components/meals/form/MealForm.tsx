@@ -6,8 +6,10 @@ import { ItemPicker } from '@/components/meals/form/ItemPicker';
 import { LeadTimeField } from '@/components/meals/form/LeadTimeField';
 import { MealLineField } from '@/components/meals/form/MealLineField';
 import { MealTimeFields } from '@/components/meals/form/MealTimeFields';
+import { QuickPickSection } from '@/components/meals/form/QuickPickSection';
 import { useFreeQuantities } from '@/components/meals/hooks/useFreeQuantities';
 import { useSaveMeal } from '@/components/meals/hooks/useSaveMeal';
+import { Banner } from '@/components/ui/Banner';
 import { BottomActionBar } from '@/components/ui/BottomActionBar';
 import { Button } from '@/components/ui/Button';
 import { ControlledTextField } from '@/components/ui/ControlledTextField';
@@ -114,6 +116,12 @@ export function MealForm({
           onPress={() => setIsPickerOpen(true)}
         />
       </RowGroup>
+      {isThawing && (
+        <Banner
+          icon="water"
+          message="This meal is already thawing. Take out anything you add now."
+        />
+      )}
       {hasLeadTime && <LeadTimeField control={control} />}
       <ControlledTextField
         control={control}
@@ -123,6 +131,9 @@ export function MealForm({
         icon="restaurant-outline"
         returnKeyType="done"
       />
+      {lines.length === 0 && (
+        <QuickPickSection getFreeQuantity={getFreeQuantity} onPick={toggleItem} />
+      )}
     </FormScreen>
   );
 }
