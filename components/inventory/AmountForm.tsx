@@ -4,16 +4,16 @@ import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
+import { FoodSummary } from '@/components/foods/FoodSummary';
+import { AmountStepper } from '@/components/household/AmountStepper';
 import { formatAmountShortcut } from '@/components/inventory/amountLabels';
 import { AppText } from '@/components/ui/AppText';
-import { ArtworkTile } from '@/components/ui/ArtworkTile';
 import { BottomActionBar } from '@/components/ui/BottomActionBar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { useDiscardGuard } from '@/components/ui/hooks/useDiscardGuard';
-import { QuantityStepper } from '@/components/ui/QuantityStepper';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -21,7 +21,7 @@ import { getUnitLabel } from '@/lib/domain/createFormatter';
 import { createAmountInputSchema, listAmountShortcuts } from '@/lib/domain/inventory/amounts';
 import type { InventoryEntry } from '@/lib/domain/inventoryEntries';
 import { parseDecimal } from '@/lib/domain/parseDecimal';
-import { stepQuantity, subtractQuantities } from '@/lib/domain/quantity';
+import { subtractQuantities } from '@/lib/domain/quantity';
 
 interface AmountFormProps {
   entry: InventoryEntry;
@@ -52,10 +52,6 @@ export function AmountForm({ entry, actionLabel, onSave, children }: AmountFormP
   const quantity = parseDecimal(field.value) ?? 0;
   const remainingQuantity = Math.max(subtractQuantities(item.quantity, quantity), 0);
 
-  function setQuantity(nextQuantity: number): void {
-    field.onChange(formatDecimalInput(Math.min(nextQuantity, item.quantity)));
-  }
-
   const submitForm = handleSubmit(async ({ amount }) => {
     if (await onSave(amount)) leaveWithoutAsking();
   });
@@ -70,27 +66,20 @@ export function AmountForm({ entry, actionLabel, onSave, children }: AmountFormP
       }
     >
       <Card>
-        <View style={styles.item}>
-          <ArtworkTile artworkId={foodType.artwork_id} category={foodType.category} />
-          <View style={styles.itemTexts}>
-            <AppText variant="bodyStrong">{name}</AppText>
-            <AppText variant="caption" tone="secondary">
-              {`${stockText} now · ${formatQuantity(remainingQuantity, item.unit)} will stay`}
-            </AppText>
-          </View>
-        </View>
+        <FoodSummary
+          food={{ ...foodType, name }}
+          subtitle={`${stockText} now · ${formatQuantity(remainingQuantity, item.unit)} will stay`}
+        />
         <View>
           <AppText variant="label" tone="secondary" align="center">
             {`Amount in ${getUnitLabel(item.unit, 0)}`}
           </AppText>
-          <QuantityStepper
+          <AmountStepper
             label="Amount"
             value={field.value}
-            onChangeText={field.onChange}
-            onDecrement={() => setQuantity(stepQuantity(quantity, item.unit, -1))}
-            onIncrement={() => setQuantity(stepQuantity(quantity, item.unit, 1))}
-            canDecrement={stepQuantity(quantity, item.unit, -1) < quantity}
-            canIncrement={quantity < item.quantity}
+            unit={item.unit}
+            maxQuantity={item.quantity}
+            onChange={field.onChange}
             error={fieldState.error?.message}
           />
         </View>
@@ -100,7 +89,7 @@ export function AmountForm({ entry, actionLabel, onSave, children }: AmountFormP
               key={shortcut.kind}
               label={formatAmountShortcut(shortcut, item.unit, formatter)}
               isSelected={shortcut.quantity === quantity}
-              onPress={() => setQuantity(shortcut.quantity)}
+              onPress={() => field.onChange(formatDecimalInput(shortcut.quantity))}
             />
           ))}
         </View>
@@ -111,8 +100,6 @@ export function AmountForm({ entry, actionLabel, onSave, children }: AmountFormP
 }
 
 const styles = StyleSheet.create({
-  item: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  itemTexts: { flex: 1 },
   shortcuts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

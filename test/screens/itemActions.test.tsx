@@ -78,6 +78,8 @@ describe('taking out', () => {
 
   test('opens the paywall in read-only mode', async () => {
     const { listRecords } = await renderItem({}, { trialAgeDays: 31 });
+    await pressButton('Close');
+    await waitFor(() => expect(screen).toHavePathname('/'));
 
     await pressButtons('Take out Minced beef');
 
