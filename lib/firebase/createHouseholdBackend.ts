@@ -128,8 +128,11 @@ export function createHouseholdBackend(
         (documents) => listener(parseMembers(documents)),
       ),
     onVersionChange: (listener) =>
-      listenToDocument(realtime.doc(firestore, syncReference.path), syncStateSchema, (syncState) =>
-        listener(syncState.version),
+      listenToDocument(
+        realtime.doc(firestore, syncReference.path),
+        syncStateSchema,
+        (syncState) => listener(syncState.version),
+        () => listener(null),
       ),
   };
 }

@@ -9,7 +9,7 @@ const RESUBSCRIBE_DELAY_MS = 15_000;
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
 /** Firestore ends a listener on its first error, such as a denial caused by an outdated token. */
-function keepSubscribed(subscribe: (onError: () => void) => Unsubscribe): Unsubscribe {
+function keepSubscribed(subscribe: (resubscribe: () => void) => Unsubscribe): Unsubscribe {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let unsubscribe = subscribe(scheduleResubscribe);
 
@@ -30,8 +30,9 @@ export function listenToDocument<Value>(
   reference: DocumentReference,
   schema: z.ZodType<Value>,
   listener: (value: Value) => void,
+  onFailure?: () => void,
 ): Unsubscribe {
-  return keepSubscribed((onError) =>
+  return keepSubscribed((resubscribe) =>
     onSnapshot(reference, LISTEN_OPTIONS, {
       next(snapshot) {
         // Offline, a cached snapshot says that the document does not exist.
@@ -39,18 +40,21 @@ export function listenToDocument<Value>(
         const result = schema.safeParse(snapshot.data() ?? null);
         if (result.success) listener(result.data);
       },
-      error: onError,
+      error() {
+        resubscribe();
+        onFailure?.();
+      },
     }),
   );
 }
 
 export function listenToQuery(query: Query, listener: (documents: unknown[]) => void): Unsubscribe {
-  return keepSubscribed((onError) =>
+  return keepSubscribed((resubscribe) =>
     onSnapshot(query, LISTEN_OPTIONS, {
       next(snapshot) {
         if (!snapshot.metadata.fromCache) listener(snapshot.docs.map((entry) => entry.data()));
       },
-      error: onError,
+      error: resubscribe,
     }),
   );
 }

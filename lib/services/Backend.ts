@@ -65,7 +65,8 @@ export interface HouseholdBackend {
   writeCommit(commit: Commit): Promise<void>;
   onHouseholdChange(listener: (household: Household) => void): Unsubscribe;
   onMembersChange(listener: (members: UserProfile[]) => void): Unsubscribe;
-  onVersionChange(listener: (version: number) => void): Unsubscribe;
+  /** Reports null when the server has ended the listener, as it does for a removed member. */
+  onVersionChange(listener: (version: number | null) => void): Unsubscribe;
 }
 
 /**

@@ -132,8 +132,8 @@ export class SessionController {
     // The listener reports a change only once, so the read that follows it has to be retried.
     const membershipLoop = new SyncLoop({
       runStep: () => this.handlers.refreshMembership().then(() => false),
-      onFailure: (error, failureCount) => {
-        if (failureCount === 1) this.handlers.onRequestFailure(error);
+      onFailure: (error, isRepeated) => {
+        if (!isRepeated) this.handlers.onRequestFailure(error);
       },
     });
     this.subscriptions = [

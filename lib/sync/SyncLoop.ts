@@ -1,11 +1,13 @@
+import { type BackendErrorReason, getErrorReason } from '@/lib/services/BackendError';
+
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
 export interface SyncSteps {
   /** Does one unit of work. Resolves with false when there was none. */
   runStep(): Promise<boolean>;
-  /** `failureCount` counts the failures since the loop was last idle. */
-  onFailure(error: unknown, failureCount: number): void;
+  /** `isRepeated` is true when the attempt before this one failed for the same reason. */
+  onFailure(error: unknown, isRepeated: boolean): void;
 }
 
 /** Runs steps one at a time until none is left, and retries after a failure without a limit. */
@@ -13,6 +15,7 @@ export class SyncLoop {
   private currentRun: Promise<void> | null = null;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
+  private lastFailureReason: BackendErrorReason | null = null;
   private isWakePending = false;
   private isStopped = false;
 
@@ -25,6 +28,11 @@ export class SyncLoop {
     // Starting in a later microtask makes a wake from inside the first step join this run.
     this.currentRun ??= Promise.resolve().then(() => this.runUntilIdle());
     return this.currentRun;
+  }
+
+  resetBackoff(): void {
+    this.failureCount = 0;
+    this.lastFailureReason = null;
   }
 
   /** A step that is waiting for the network is not waited for. */
@@ -40,7 +48,7 @@ export class SyncLoop {
         this.isWakePending = false;
         hasWorked = await this.steps.runStep();
       }
-      this.failureCount = 0;
+      this.resetBackoff();
       this.currentRun = null;
     } catch (error) {
       this.currentRun = null;
@@ -54,6 +62,10 @@ export class SyncLoop {
     const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** exponent, MAX_RETRY_DELAY_MS);
     this.retryTimer = setTimeout(() => void this.wake(), delayMs);
     this.failureCount += 1;
-    this.steps.onFailure(error, this.failureCount);
+
+    const reason = getErrorReason(error);
+    const isRepeated = reason === this.lastFailureReason;
+    this.lastFailureReason = reason;
+    this.steps.onFailure(error, isRepeated);
   }
 }

@@ -89,12 +89,18 @@ export function createHouseholdClient(
     },
   });
 
-  const loop = new SyncLoop({
-    runStep: () => synchronizer.runStep(),
-    onFailure(error, failureCount) {
+  const loop: SyncLoop = new SyncLoop({
+    async runStep() {
+      const [firstMutation] = replica.getQueuedMutations();
+      const hasWorked = await synchronizer.runStep();
+      // A successful pull is no progress: it precedes every retry of a failing commit.
+      if (replica.getQueuedMutations()[0] !== firstMutation) loop.resetBackoff();
+      return hasWorked;
+    },
+    onFailure(error, isRepeated) {
       if (getErrorReason(error) === 'offline') isServerReachable = false;
       publishStatus();
-      if (failureCount === 1) reportError(error);
+      if (!isRepeated) reportError(error);
     },
   });
 
@@ -140,7 +146,8 @@ export function createHouseholdClient(
 
   const subscriptions: Unsubscribe[] = [
     backend.onVersionChange((version) => {
-      synchronizer.announceVersion(version);
+      if (version === null) synchronizer.requestPull();
+      else synchronizer.announceVersion(version);
       void loop.wake();
     }),
     services.connectivity.onChange((isNowConnected) => {

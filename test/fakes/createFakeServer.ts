@@ -92,8 +92,9 @@ export function createFakeServer() {
   }
 
   function createHouseholdBackend(householdId, getProfile) {
+    const isMember = () => getProfile()?.household_id === householdId;
     function openHousehold() {
-      if (getProfile()?.household_id !== householdId) throw new BackendError('permissionDenied');
+      if (!isMember()) throw new BackendError('permissionDenied');
       return households.get(householdId);
     }
     const getDocument = () => openHousehold().document;
@@ -125,7 +126,7 @@ export function createFakeServer() {
       },
       onHouseholdChange: (listener) => watchValue(getDocument, listener),
       onMembersChange: (listener) => watchValue(getMembers, listener),
-      onVersionChange: (listener) => watchValue(getVersion, listener),
+      onVersionChange: (listener) => watchValue(() => (isMember() ? getVersion() : null), listener),
     };
   }
 

@@ -215,6 +215,17 @@ describe('sync', () => {
     expect(await readRecords(householdId, 'items')).toMatchObject([{ quantity: 4 }]);
   });
 
+  test('a member who is removed while the app is open is told', async () => {
+    const { householdId, owner } = await createBeefHousehold();
+    const member = await createTestMember(householdId);
+    const device = await createDevice({ account: member });
+
+    await callFunctionAs(owner, 'removeMember', { userId: member.id });
+    await waitUntil(() => getSessionState(device).status !== 'inHousehold');
+
+    expect(getSessionState(device)).toMatchObject({ status: 'noHousehold', wasRemoved: true });
+  });
+
   test('a member who is removed while offline is told, and their edit is not applied', async () => {
     const { householdId, owner } = await createBeefHousehold();
     const member = await createTestMember(householdId);

@@ -224,6 +224,18 @@ describe('refusals', () => {
     expect(owner.crashReporter.errors).toHaveLength(1);
   });
 
+  test('reports a lasting error once, also when it follows an offline period', async () => {
+    const { owner } = await createFakeHousehold();
+    for (const reason of ['offline', 'unknown', 'unknown']) {
+      owner.network.interceptNext('writeCommit', rejectWith(reason));
+    }
+
+    await owner.enqueueCommands(buildTakeOutCommand());
+    for (let attempt = 0; attempt < 3; attempt++) await owner.synchronize();
+
+    expect(owner.crashReporter.errors).toMatchObject([{ reason: 'unknown' }]);
+  });
+
   test("fails an owner's edit when the user is no longer the owner", async () => {
     const { owner, server, householdId } = await createFakeHousehold();
     owner.setOnline(false);

@@ -75,6 +75,19 @@ test('a removed member is told although the first read of the profile fails', as
   expect(member.getSessionState().wasRemoved).toBe(true);
 });
 
+test('a removed member is told when only the failure of the version listener arrives', async () => {
+  const { server, addMember } = await createFakeHousehold();
+  const member = await addMember();
+  jest.spyOn(member.backend, 'onProfileChange').mockReturnValue(() => {});
+  await member.restart();
+  await member.synchronize();
+
+  server.setMembership('erik', null);
+  await waitForStatus(member, 'noHousehold');
+
+  expect(member.getSessionState().wasRemoved).toBe(true);
+});
+
 test('an outdated profile snapshot does not end the membership', async () => {
   const { member } = await createMemberWithEdits();
   const subscribe = jest.spyOn(member.backend, 'onProfileChange');
