@@ -81,9 +81,7 @@ export const PreviewItemRow = memo(function PreviewItemRow({
       ))}
       {(isDuplicate || isNewFood) && (
         <View style={styles.badges}>
-          {isDuplicate && (
-            <Badge tone="expiring" label={`Line ${row.lineNumber} is already in the freezer`} />
-          )}
+          {isDuplicate && <Badge tone="expiring" label={`Duplicate · line ${row.lineNumber}`} />}
           {isNewFood && (
             <Badge
               tone="primary"

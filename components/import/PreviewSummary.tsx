@@ -54,7 +54,7 @@ export function PreviewSummary({ fileName, rows, plan }: PreviewSummaryProps) {
         />
       )}
       {defaultMessages.length > 0 && (
-        <Banner icon="information-circle" message={defaultMessages.join(' ')} />
+        <Banner icon="information-circle" message={defaultMessages.join('\n')} />
       )}
     </>
   );

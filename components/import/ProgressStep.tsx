@@ -39,7 +39,7 @@ export function ProgressStep({ itemCount }: { itemCount: number }) {
           message={
             isPending
               ? 'You can close this. Syncing carries on, also after a restart.'
-              : 'Everyone in your household has the same list now.'
+              : 'Your whole household can see them.'
           }
         />
       )}

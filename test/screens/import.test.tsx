@@ -116,7 +116,7 @@ test('lets a member pick an existing freezer for an unknown one', async () => {
 
 test('leaves a duplicate out until it is ticked', async () => {
   await openFile('2 packs minced beef', { records: { items: [buildItem()] } });
-  await screen.findByText('Line 1 is already in the freezer');
+  await screen.findByText('Duplicate · line 1');
 
   await userEvent.press(screen.getByRole('checkbox', { checked: false }));
 
