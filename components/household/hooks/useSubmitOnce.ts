@@ -18,7 +18,12 @@ export function useSubmitOnce<Values extends FieldValues, Output>(
       async (output) => {
         if (isLocked.current) return;
         isLocked.current = true;
-        isLocked.current = await saveRecord(output);
+        let isSaved = false;
+        try {
+          isSaved = await saveRecord(output);
+        } finally {
+          isLocked.current = isSaved;
+        }
       },
       // The field with the error may be scrolled out of view.
       () => showToast({ message: 'Not saved yet. Check the marked field.' }),
