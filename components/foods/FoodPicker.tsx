@@ -21,6 +21,7 @@ interface FoodPickerProps {
   /** Free text gives a food that the household does not have yet; saving the form creates it. */
   onChange: (food: FoodReference) => void;
   onQueryChange?: (query: string) => void;
+  placeholder?: string;
   hasRecentFoods?: boolean;
   error?: string;
 }
@@ -30,6 +31,7 @@ export function FoodPicker({
   value,
   onChange,
   onQueryChange,
+  placeholder = 'Search foods or type your own',
   hasRecentFoods = true,
   error,
 }: FoodPickerProps) {
@@ -75,7 +77,7 @@ export function FoodPicker({
   return (
     <>
       <SearchField
-        placeholder="Search foods or type your own"
+        placeholder={placeholder}
         value={query}
         onChangeText={changeQuery}
         autoCapitalize="sentences"

@@ -40,7 +40,7 @@ export function AddItemForm({ itemId, initialValues, onAddMore }: AddItemFormPro
         </BottomActionBar>
       }
     >
-      <ItemFields form={form} hasRecentFoods />
+      <ItemFields form={form} mode="add" />
     </FormScreen>
   );
 }

@@ -79,7 +79,7 @@ export function EditItemForm({ entry }: { entry: InventoryEntry }) {
     >
       <ItemFields
         form={form}
-        hasRecentFoods={false}
+        mode="edit"
         amountNotice={
           <>
             {!isSubmitting && <AmountChangeBanner original={original.item} current={entry.item} />}

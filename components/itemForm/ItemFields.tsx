@@ -17,13 +17,13 @@ import { storageMonthsInputSchema } from '@/lib/domain/foods/foodFormSchema';
 
 interface ItemFieldsProps {
   form: ItemForm;
-  hasRecentFoods: boolean;
+  mode: 'add' | 'edit';
   /** Shown under the quantity and the unit. */
   amountNotice?: ReactNode;
 }
 
 /** The fields that Add item and Edit item share. */
-export function ItemFields({ form, hasRecentFoods, amountNotice }: ItemFieldsProps) {
+export function ItemFields({ form, mode, amountNotice }: ItemFieldsProps) {
   const { control, setValue, clearErrors } = form;
   const { changeFood } = useFieldChanges(form);
   const { errors } = useFormState({ control, name: ['food', 'foodQuery'] });
@@ -45,7 +45,8 @@ export function ItemFields({ form, hasRecentFoods, amountNotice }: ItemFieldsPro
         value={food}
         onChange={changeFood}
         onQueryChange={changeFoodQuery}
-        hasRecentFoods={hasRecentFoods}
+        placeholder={mode === 'edit' ? 'Change to another food' : undefined}
+        hasRecentFoods={mode === 'add'}
         error={(errors.foodQuery ?? errors.food)?.message}
       />
       <AmountCard form={form} isNewFood={isNewFood} />
