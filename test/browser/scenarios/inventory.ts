@@ -38,7 +38,14 @@ export const scenarios: Scenario[] = [
   { name: 'list', steps: (page) => waitForText(page, 'Bacon') },
   { name: 'list-empty', variant: 'empty', steps: (page) => waitForText(page, 'No items yet') },
   { name: 'list-long-names', variant: 'longNames', steps: (page) => waitForText(page, 'Bacon') },
-  { name: 'list-read-only', variant: 'readOnly', steps: (page) => waitForText(page, 'Bacon') },
+  {
+    name: 'list-read-only',
+    variant: 'readOnly',
+    async steps(page) {
+      await pressButton(page, 'Close');
+      await waitForText(page, 'Subscribe to edit');
+    },
+  },
   {
     name: 'list-offline',
     variant: 'offline',
