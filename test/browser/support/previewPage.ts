@@ -14,6 +14,22 @@ export const VIEWPORTS = [
   { width: 320, height: 640 },
 ];
 
+/**
+ * The Firestore emulator keeps the listeners of a closed page and runs their queries on every
+ * commit, which slows it down with each page. This sends the SDK's own closing request for them.
+ */
+function terminateListenersOnClose(page: Page): void {
+  const terminateUrls = new Set<string>();
+  page.on('request', (request) => {
+    const { origin, pathname, searchParams } = new URL(request.url());
+    const sessionId = searchParams.get('SID');
+    if (!pathname.endsWith('/Listen/channel') || !sessionId) return;
+    const query = new URLSearchParams({ VER: '8', RID: '0', SID: sessionId, TYPE: 'terminate' });
+    terminateUrls.add(`${origin}${pathname}?${query}`);
+  });
+  page.on('close', () => Promise.allSettled([...terminateUrls].map((url) => fetch(url))));
+}
+
 /** Opens a blank page with storage of its own. `page.close()` releases both. */
 export async function createPage(browser: Browser, options: BrowserContextOptions = {}) {
   const page = await browser.newPage({
@@ -26,6 +42,7 @@ export async function createPage(browser: Browser, options: BrowserContextOption
     permissions: ['clipboard-read', 'clipboard-write'],
     ...options,
   });
+  terminateListenersOnClose(page);
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   page.setDefaultNavigationTimeout(BUNDLE_TIMEOUT_MS);
   // Without Metro's sockets, an edit of a source file cannot reload the page.
