@@ -27,7 +27,7 @@ export type RateLimitRecord = Partial<Record<RateLimitedAction, number[]>>;
 
 interface ServerCollections {
   users: UserProfile;
-  households: Household;
+  households: Household & { revision?: number };
   purchases: StoredPurchase;
   replacedPurchases: { replaced_at: number };
   rateLimits: RateLimitRecord;

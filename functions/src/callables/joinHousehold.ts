@@ -1,13 +1,13 @@
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import { LIMITS } from '@/constants/limits';
-import { findHouseholdIdByInviteCode } from '@/functions/src/households/inviteCodes';
 import {
-  addMember,
   listMembers,
   readHousehold,
-  readProfile,
-} from '@/functions/src/households/membership';
+  updateHousehold,
+} from '@/functions/src/households/householdLock';
+import { findHouseholdIdByInviteCode } from '@/functions/src/households/inviteCodes';
+import { addMember, readProfile } from '@/functions/src/households/membership';
 import { type Caller, requireConfirmedCaller } from '@/functions/src/requests/authentication';
 import { createCallableError } from '@/functions/src/requests/createCallableError';
 import { defineCallable } from '@/functions/src/requests/defineCallable';
@@ -38,6 +38,7 @@ async function joinWithCode(
   const members = await listMembers(transaction, household.id);
   if (members.length >= LIMITS.memberCount) throw createCallableError('householdFull');
   addMember(transaction, caller, profile, { household_id: household.id, role: 'member' });
+  updateHousehold(transaction, household.id);
   return household.id;
 }
 

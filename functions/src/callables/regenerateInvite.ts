@@ -1,6 +1,6 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { getReference } from '@/functions/src/database';
+import { updateHousehold } from '@/functions/src/households/householdLock';
 import { generateInviteCode } from '@/functions/src/households/inviteCodes';
 import { requireOwnedHousehold } from '@/functions/src/households/membership';
 import { requireConfirmedCaller } from '@/functions/src/requests/authentication';
@@ -17,7 +17,7 @@ export const regenerateInvite = defineCallable(
       const household = await requireOwnedHousehold(transaction, caller.id);
       if (household.invite_code !== currentCode) return { inviteCode: household.invite_code };
 
-      transaction.update(getReference('households', household.id), { invite_code: inviteCode });
+      updateHousehold(transaction, household.id, { invite_code: inviteCode });
       return { inviteCode };
     });
   },

@@ -1,12 +1,9 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { getReference } from '@/functions/src/database';
+import { listMembers, updateHousehold } from '@/functions/src/households/householdLock';
 import { generateInviteCode } from '@/functions/src/households/inviteCodes';
-import {
-  listMembers,
-  NO_MEMBERSHIP,
-  requireOwnedHousehold,
-} from '@/functions/src/households/membership';
+import { NO_MEMBERSHIP, requireOwnedHousehold } from '@/functions/src/households/membership';
 import { requireConfirmedCaller } from '@/functions/src/requests/authentication';
 import { createCallableError } from '@/functions/src/requests/createCallableError';
 import { defineCallable } from '@/functions/src/requests/defineCallable';
@@ -28,7 +25,7 @@ export const removeMember = defineCallable(
 
       transaction.update(getReference('users', userId), NO_MEMBERSHIP);
       // The removed member knows the current code.
-      transaction.update(getReference('households', household.id), { invite_code: inviteCode });
+      updateHousehold(transaction, household.id, { invite_code: inviteCode });
     });
     return {};
   },

@@ -5,7 +5,8 @@ import {
   completeHouseholdDeletions,
   startHouseholdDeletion,
 } from '@/functions/src/households/householdDeletion';
-import { listMembers, NO_MEMBERSHIP, readProfile } from '@/functions/src/households/membership';
+import { listMembers, updateHousehold } from '@/functions/src/households/householdLock';
+import { NO_MEMBERSHIP, readProfile } from '@/functions/src/households/membership';
 
 /**
  * Takes the user out of their household, unless `expectedHouseholdId` names another one. An owner
@@ -19,10 +20,13 @@ export async function endMembership(userId: string, expectedHouseholdId?: string
 
     const members = await listMembers(transaction, householdId);
     const successor = members.find((member) => member.id !== userId);
-    if (!successor) {
+    if (successor) {
+      if (profile.role === 'owner') {
+        transaction.update(getReference('users', successor.id), { role: 'owner' });
+      }
+      updateHousehold(transaction, householdId);
+    } else {
       await startHouseholdDeletion(transaction, householdId, userId);
-    } else if (profile.role === 'owner') {
-      transaction.update(getReference('users', successor.id), { role: 'owner' });
     }
     transaction.update(getReference('users', userId), NO_MEMBERSHIP);
   });

@@ -1,6 +1,7 @@
 import { getFirestore, type Query, type Transaction } from 'firebase-admin/firestore';
 
-import { getCollection, getReference } from '@/functions/src/database';
+import { getReference } from '@/functions/src/database';
+import { listPurchases } from '@/functions/src/households/householdLock';
 
 const MAX_DELETE_ATTEMPT_COUNT = 5;
 
@@ -13,10 +14,8 @@ export async function startHouseholdDeletion(
   householdId: string,
   userId: string,
 ): Promise<void> {
-  const purchases = await transaction.get(
-    getCollection('purchases').where('household_id', '==', householdId),
-  );
-  for (const purchase of purchases.docs) transaction.delete(purchase.ref);
+  const purchases = await listPurchases(transaction, householdId);
+  for (const purchase of purchases) transaction.delete(purchase.ref);
   transaction.delete(getReference('households', householdId));
   transaction.set(getReference('householdDeletions', householdId), { requested_by: userId });
 }

@@ -1,7 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { LIMITS } from '@/constants/limits';
-import { getCollection, getReference } from '@/functions/src/database';
+import { getReference } from '@/functions/src/database';
+import { readHousehold } from '@/functions/src/households/householdLock';
 import type { Caller } from '@/functions/src/requests/authentication';
 import { createCallableError } from '@/functions/src/requests/createCallableError';
 import type { Household } from '@/lib/domain/records/household';
@@ -11,23 +12,6 @@ export const NO_MEMBERSHIP = { household_id: null, role: null, joined_at: null }
 
 export async function readProfile(transaction: Transaction, userId: string) {
   return (await transaction.get(getReference('users', userId))).data();
-}
-
-export async function readHousehold(transaction: Transaction, householdId: string) {
-  return (await transaction.get(getReference('households', householdId))).data();
-}
-
-/** Returns the members in the order in which they joined. */
-export async function listMembers(
-  transaction: Transaction,
-  householdId: string,
-): Promise<UserProfile[]> {
-  const members = await transaction.get(
-    getCollection('users').where('household_id', '==', householdId),
-  );
-  return members.docs
-    .map((member) => member.data())
-    .sort((left, right) => (left.joined_at ?? 0) - (right.joined_at ?? 0));
 }
 
 export async function requireHouseholdId(userId: string): Promise<string> {

@@ -3,7 +3,8 @@ import { createHash } from 'node:crypto';
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import { getReference, type StoredPurchase } from '@/functions/src/database';
-import { readHousehold, readProfile } from '@/functions/src/households/membership';
+import { readHousehold } from '@/functions/src/households/householdLock';
+import { readProfile } from '@/functions/src/households/membership';
 import { createCallableError } from '@/functions/src/requests/createCallableError';
 import { getActiveTerms } from '@/functions/src/subscriptions/purchaseTerms';
 import type {

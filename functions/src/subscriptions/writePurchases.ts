@@ -1,7 +1,11 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { getCollection, getReference, type StoredPurchase } from '@/functions/src/database';
-import { readHousehold } from '@/functions/src/households/membership';
+import { getReference, type StoredPurchase } from '@/functions/src/database';
+import {
+  listPurchases,
+  readHousehold,
+  updateHousehold,
+} from '@/functions/src/households/householdLock';
 import { getEntitlement } from '@/lib/domain/getEntitlement';
 
 /** The new content of each purchase by document id. Null deletes the purchase. */
@@ -15,11 +19,9 @@ async function calculateSubscriptionFields(
   const household = await readHousehold(transaction, householdId);
   if (!household) return null;
 
-  const storedPurchases = await transaction.get(
-    getCollection('purchases').where('household_id', '==', householdId),
-  );
+  const storedPurchases = await listPurchases(transaction, householdId);
   const endTimes = [
-    ...storedPurchases.docs.filter(({ id }) => !changes.has(id)).map((stored) => stored.data()),
+    ...storedPurchases.filter(({ id }) => !changes.has(id)).map((stored) => stored.data()),
     ...changes.values(),
   ].flatMap((purchase) => (purchase?.household_id === householdId ? purchase.access_ends_at : []));
   const expiresAt = endTimes.length > 0 ? Math.max(...endTimes) : null;
@@ -48,7 +50,7 @@ export async function writePurchases(
   );
 
   for (const { householdId, fields } of updates) {
-    if (fields) transaction.update(getReference('households', householdId), fields);
+    if (fields) updateHousehold(transaction, householdId, fields);
   }
   for (const [id, purchase] of changes) {
     if (purchase) transaction.set(getReference('purchases', id), purchase);
