@@ -118,7 +118,12 @@ export function createHouseholdBackend(
         COMMIT_TIMEOUT_MS,
       ),
     onHouseholdChange: (listener) =>
-      listenToDocument(realtime.doc(firestore, householdReference.path), householdSchema, listener),
+      listenToDocument(
+        realtime.doc(firestore, householdReference.path),
+        householdSchema,
+        listener,
+        () => listener(null),
+      ),
     onMembersChange: (listener) =>
       listenToQuery(
         realtime.query(
@@ -128,11 +133,8 @@ export function createHouseholdBackend(
         (documents) => listener(parseMembers(documents)),
       ),
     onVersionChange: (listener) =>
-      listenToDocument(
-        realtime.doc(firestore, syncReference.path),
-        syncStateSchema,
-        (syncState) => listener(syncState.version),
-        () => listener(null),
+      listenToDocument(realtime.doc(firestore, syncReference.path), syncStateSchema, (syncState) =>
+        listener(syncState.version),
       ),
   };
 }

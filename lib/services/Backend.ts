@@ -63,10 +63,10 @@ export interface HouseholdBackend {
   readReceipt(mutationId: string): Promise<MutationReceipt | null>;
   /** A lost race rejects with `versionConflict` or with `permissionDenied`. */
   writeCommit(commit: Commit): Promise<void>;
-  onHouseholdChange(listener: (household: Household) => void): Unsubscribe;
-  onMembersChange(listener: (members: UserProfile[]) => void): Unsubscribe;
   /** Reports null when the server has ended the listener, as it does for a removed member. */
-  onVersionChange(listener: (version: number | null) => void): Unsubscribe;
+  onHouseholdChange(listener: (household: Household | null) => void): Unsubscribe;
+  onMembersChange(listener: (members: UserProfile[]) => void): Unsubscribe;
+  onVersionChange(listener: (version: number) => void): Unsubscribe;
 }
 
 /**

@@ -148,9 +148,10 @@ export class SessionController {
     const householdId = membership.household.id;
     const backend = services.backend.getHouseholdBackend(householdId);
     this.subscriptions.push(
-      backend.onHouseholdChange(
-        (household) => void this.updateMembership(householdId, { household }),
-      ),
+      backend.onHouseholdChange((household) => {
+        if (household) void this.updateMembership(householdId, { household });
+        else void membershipLoop.wake();
+      }),
       backend.onMembersChange((members) => void this.updateMembership(householdId, { members })),
     );
     this.householdClient = createHouseholdClient(services, membership, async () => {

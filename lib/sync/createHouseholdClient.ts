@@ -146,8 +146,7 @@ export function createHouseholdClient(
 
   const subscriptions: Unsubscribe[] = [
     backend.onVersionChange((version) => {
-      if (version === null) synchronizer.requestPull();
-      else synchronizer.announceVersion(version);
+      synchronizer.announceVersion(version);
       void loop.wake();
     }),
     services.connectivity.onChange((isNowConnected) => {

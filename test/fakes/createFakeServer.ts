@@ -124,9 +124,10 @@ export function createFakeServer() {
         Object.assign(household.document, householdFields);
         writeRecords(householdId, changes);
       },
-      onHouseholdChange: (listener) => watchValue(getDocument, listener),
+      onHouseholdChange: (listener) =>
+        watchValue(() => (isMember() ? getDocument() : null), listener),
       onMembersChange: (listener) => watchValue(getMembers, listener),
-      onVersionChange: (listener) => watchValue(() => (isMember() ? getVersion() : null), listener),
+      onVersionChange: (listener) => watchValue(getVersion, listener),
     };
   }
 

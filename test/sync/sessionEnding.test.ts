@@ -75,7 +75,7 @@ test('a removed member is told although the first read of the profile fails', as
   expect(member.getSessionState().wasRemoved).toBe(true);
 });
 
-test('a removed member is told when only the failure of the version listener arrives', async () => {
+test('a removed member is told when only the failure of the household listener arrives', async () => {
   const { server, addMember } = await createFakeHousehold();
   const member = await addMember();
   jest.spyOn(member.backend, 'onProfileChange').mockReturnValue(() => {});
