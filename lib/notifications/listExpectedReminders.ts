@@ -8,7 +8,7 @@ import type { Reminder } from '@/lib/services/ReminderScheduler';
 interface ReminderInput {
   data: HouseholdData;
   preferences: Pick<Preferences, 'isTakeOutReminderEnabled' | 'isExpirySummaryEnabled'>;
-  today: string;
+  now: number;
   formatter: Formatter;
 }
 
@@ -16,12 +16,12 @@ interface ReminderInput {
 export function listExpectedReminders({
   data,
   preferences,
-  today,
+  now,
   formatter,
 }: ReminderInput): Reminder[] {
   return [
-    ...(preferences.isTakeOutReminderEnabled ? listTakeOutReminders(data, today, formatter) : []),
-    ...(preferences.isExpirySummaryEnabled ? listExpirySummaries(data, today, formatter) : []),
+    ...(preferences.isTakeOutReminderEnabled ? listTakeOutReminders(data, now, formatter) : []),
+    ...(preferences.isExpirySummaryEnabled ? listExpirySummaries(data, now, formatter) : []),
   ].sort(
     (left, right) =>
       left.fireAt.getTime() - right.fireAt.getTime() || (left.id < right.id ? -1 : 1),

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 import type { Formatter } from '@/lib/domain/createFormatter';
-import { addDays } from '@/lib/domain/dates';
+import { addDays, getLocalDate } from '@/lib/domain/dates';
 import { EXPIRING_THRESHOLD_DAYS } from '@/lib/domain/expiry';
 import { type InventoryEntry, listInventoryEntries } from '@/lib/domain/inventoryEntries';
 import type { HouseholdData } from '@/lib/domain/records/householdData';
@@ -37,11 +37,11 @@ function createSummary(date: string, entries: InventoryEntry[], formatter: Forma
 /** Lists a summary for each coming Sunday on which the Expiring filter will have items. */
 export function listExpirySummaries(
   data: HouseholdData,
-  today: string,
+  now: number,
   formatter: Formatter,
 ): Reminder[] {
   const entries = listInventoryEntries(data);
-  return listSundays(today).flatMap((date) => {
+  return listSundays(getLocalDate(now)).flatMap((date) => {
     const lastDate = addDays(date, EXPIRING_THRESHOLD_DAYS);
     const expiringEntries = entries.filter(
       ({ bestBefore }) => bestBefore >= date && bestBefore <= lastDate,

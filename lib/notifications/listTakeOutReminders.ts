@@ -3,7 +3,8 @@ import type { Formatter } from '@/lib/domain/createFormatter';
 import { getLocalDate } from '@/lib/domain/dates';
 import { getMealTitle } from '@/lib/domain/getMealTitle';
 import { findInventoryEntry } from '@/lib/domain/inventoryEntries';
-import { formatLineLocations, formatInlineDay } from '@/lib/domain/meals/mealText';
+import { getMealStage, isTakeOutStage } from '@/lib/domain/meals/mealStage';
+import { formatInlineDay, formatLineLocations } from '@/lib/domain/meals/mealText';
 import type { HouseholdData } from '@/lib/domain/records/householdData';
 import type { MealLine, MealPlan } from '@/lib/domain/records/mealPlan';
 import type { Reminder } from '@/lib/services/ReminderScheduler';
@@ -34,16 +35,13 @@ function createReminder(mealPlan: MealPlan, data: HouseholdData, formatter: Form
   };
 }
 
-/** Lists a reminder for each meal from `today` on whose food is still in the freezer. */
+/** Lists a reminder for each meal from today on whose food is still in the freezer. */
 export function listTakeOutReminders(
   data: HouseholdData,
-  today: string,
+  now: number,
   formatter: Formatter,
 ): Reminder[] {
   return [...data.mealPlans.values()]
-    .filter(
-      ({ status, taken_out_at, lines, date }) =>
-        status === 'planned' && taken_out_at === null && lines.length > 0 && date >= today,
-    )
+    .filter((mealPlan) => isTakeOutStage(getMealStage(mealPlan, now)))
     .map((mealPlan) => createReminder(mealPlan, data, formatter));
 }

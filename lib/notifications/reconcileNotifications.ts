@@ -1,5 +1,4 @@
 import type { Formatter } from '@/lib/domain/createFormatter';
-import { getLocalDate } from '@/lib/domain/dates';
 import { applyReminders } from '@/lib/notifications/applyReminders';
 import { listExpectedReminders } from '@/lib/notifications/listExpectedReminders';
 import { createStockAlert, recordStockTransitions } from '@/lib/notifications/stockAlerts';
@@ -23,10 +22,10 @@ async function reconcileReminders(scope: NotificationScope, isAllowed: boolean):
   const { services, householdClient, preferencesStore, formatter } = scope;
   const { data } = householdClient.store.getState();
   const { preferences } = preferencesStore.getState();
-  const today = getLocalDate(services.clock.getTime());
+  const now = services.clock.getTime();
   await applyReminders(
     services,
-    isAllowed ? listExpectedReminders({ data, preferences, today, formatter }) : [],
+    isAllowed ? listExpectedReminders({ data, preferences, now, formatter }) : [],
   );
 }
 
