@@ -7,8 +7,13 @@ import { LIMITS } from '@/constants/limits';
 const BENEFITS: { artworkId: InterfaceArtworkId; title: string; subtitle: string }[] = [
   {
     artworkId: 'house-with-garden',
-    title: 'One for the whole household',
-    subtitle: `Covers up to ${LIMITS.memberCount} people`,
+    title: 'For the whole household',
+    subtitle: `One subscription, up to ${LIMITS.memberCount} people`,
+  },
+  {
+    artworkId: 'spiral-calendar',
+    title: 'Eat it while it’s good',
+    subtitle: 'Best-before dates, worked out for you',
   },
   {
     artworkId: 'alarm-clock',

@@ -30,4 +30,4 @@ export function PurchaseBar({ hasOffer }: { hasOffer: boolean }) {
   );
 }
 
-const styles = StyleSheet.create({ column: { gap: SPACING.xs } });
+const styles = StyleSheet.create({ column: { gap: SPACING.sm } });

@@ -1,16 +1,18 @@
-import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { router, useSegments } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@/hooks/useServices';
-
-function openNotificationRoute(url: string): void {
-  // A tab would otherwise open in a second tab navigator, on top of the current screen.
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate(url);
-}
 
 /** Opens the route of a tapped notification, including the one that launched the app. */
 export function useNotificationNavigation(): void {
   const { reminderScheduler } = useServices();
-  useEffect(() => reminderScheduler.onOpen(openNotificationRoute), [reminderScheduler]);
+  const [rootSegment] = useSegments();
+
+  const openRoute = useEffectEvent((url: string) => {
+    // A tab would otherwise open in a second tab navigator, on top of the current screen.
+    // `canDismiss` cannot decide this: it is false until the first navigation after a link.
+    if (rootSegment !== '(tabs)' && router.canGoBack()) router.dismissAll();
+    router.navigate(url);
+  });
+  useEffect(() => reminderScheduler.onOpen((url) => openRoute(url)), [reminderScheduler]);
 }
