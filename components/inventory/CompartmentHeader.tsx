@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ItemSelection } from '@/components/inventory/hooks/useItemSelection';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { SPACING } from '@/constants/theme';
+import { SIZES, SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { InventorySection } from '@/lib/domain/inventory/sections';
 import { formatLocation } from '@/lib/domain/locations';
@@ -39,6 +39,7 @@ export function CompartmentHeader({
     <SectionHeader
       {...toggleProps}
       {...getTitles(section, showsFreezerName)}
+      style={styles.header}
       detail={formatCount(entries.length, 'item')}
       action={
         selection.isActive && (
@@ -55,4 +56,7 @@ export function CompartmentHeader({
   );
 }
 
-const styles = StyleSheet.create({ checkbox: { marginRight: SPACING.xs } });
+const styles = StyleSheet.create({
+  header: { minHeight: SIZES.touchTarget },
+  checkbox: { marginRight: SPACING.xs },
+});

@@ -55,7 +55,7 @@ export function InventoryEmptyState({ view, onAddItem }: InventoryEmptyStateProp
     <EmptyState
       artworkId="magnifying-glass-tilted-left"
       title="Nothing found"
-      message="No item matches. Try another word or fewer filters."
+      message="Try another word or fewer filters."
       action={clearAction}
     />
   );

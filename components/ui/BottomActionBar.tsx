@@ -1,4 +1,5 @@
-import { Children, type ReactNode } from 'react';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { Children, useContext, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,12 +10,14 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 export function BottomActionBar({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
   const { fontScale } = useWindowDimensions();
   const isStacked = fontScale > MAX_FONT_SCALES.title;
 
   return (
     <View
-      style={[styles.bar, !isStacked && styles.row, { paddingBottom: insets.bottom + SPACING.md }]}
+      style={[styles.bar, !isStacked && styles.row, { paddingBottom: bottomInset + SPACING.md }]}
     >
       {Children.map(
         children,
