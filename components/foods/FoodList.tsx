@@ -41,7 +41,7 @@ export function FoodList() {
   const emptyStateProps =
     filter === 'all'
       ? {
-          message: 'Check the spelling, or add it as a food of your own.',
+          message: 'Check the spelling, or add it yourself.',
           action: {
             label: 'Add as a new food',
             onPress: () => openForm({ pathname: '/food-types/new', params: { name: query } }),

@@ -1,5 +1,5 @@
 import { useResetFoods } from '@/components/foods/hooks/useResetFoods';
-import { IconButton } from '@/components/ui/IconButton';
+import { Button } from '@/components/ui/Button';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecords } from '@/hooks/useHousehold';
@@ -22,9 +22,11 @@ export function FoodsHeader() {
       title="Foods"
       subtitle={counts.filter(Boolean).join(' · ')}
       actions={
-        <IconButton
-          icon="arrow-undo-outline"
-          label="Reset to defaults"
+        <Button
+          variant="soft"
+          size="small"
+          label="Reset"
+          accessibilityLabel="Reset to defaults"
           onPress={() => void resetFoods()}
         />
       }

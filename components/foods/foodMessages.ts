@@ -1,13 +1,24 @@
-import { type Formatter, getUnitLabel } from '@/lib/domain/createFormatter';
+import type { Formatter } from '@/lib/domain/createFormatter';
+import type { Unit } from '@/lib/domain/records/fields';
 import type { FoodTypeFields } from '@/lib/domain/records/foodType';
 import type { HouseholdData } from '@/lib/domain/records/householdData';
+
+// Without a number before it, a one-letter symbol does not read as a unit.
+const UNIT_NAMES: Record<Unit, string> = {
+  pcs: 'pcs',
+  g: 'grams',
+  kg: 'kilos',
+  l: 'litres',
+  pack: 'packs',
+  portion: 'portions',
+};
 
 /** Returns "4 months · packs". */
 export function formatStorageAndUnit(
   food: Pick<FoodTypeFields, 'storage_months' | 'default_unit'>,
   { formatCount }: Formatter,
 ): string {
-  return `${formatCount(food.storage_months, 'month')} · ${getUnitLabel(food.default_unit, 2)}`;
+  return `${formatCount(food.storage_months, 'month')} · ${UNIT_NAMES[food.default_unit]}`;
 }
 
 export function describeRedatedItems(itemCount: number, { formatCount }: Formatter): string {
