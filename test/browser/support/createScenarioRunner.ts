@@ -9,6 +9,7 @@ import {
 } from '@/test/browser/support/previewPage';
 import type { Scenario, Variant } from '@/test/browser/support/Scenario';
 import { createSignedInStorage } from '@/test/browser/support/createSignedInStorage';
+import { trackListeners } from '@/test/browser/support/trackListeners';
 import type { Screenshot } from '@/test/browser/support/writeContactSheets';
 
 export interface CaptureSettings {
@@ -69,6 +70,7 @@ export function createScenarioRunner(browser: Browser, { themes, viewports }: Ca
     const { fixture, storageState } = await getSetup(scenario);
     const viewport = viewports[0];
     const page = await createPage(browser, { storageState, viewport, colorScheme: themes[0] });
+    const closePage = trackListeners(page);
     const errors = collectErrors(page);
     try {
       await openRoute(page, scenario.path ?? '/');
@@ -85,7 +87,7 @@ export function createScenarioRunner(browser: Browser, { themes, viewports }: Ca
         errors: [...errors, `${error}`],
       };
     } finally {
-      await page.close();
+      await closePage();
     }
   };
 }

@@ -2,10 +2,12 @@ import type { Browser } from 'playwright-core';
 
 import type { Account } from '@/dev/seed/accounts';
 import { createPage, openRoute } from '@/test/browser/support/previewPage';
+import { trackListeners } from '@/test/browser/support/trackListeners';
 
 /** Returns the browser storage of a preview that has signed in and pulled its household. */
 export async function createSignedInStorage(browser: Browser, { email, password }: Account) {
   const page = await createPage(browser);
+  const closePage = trackListeners(page);
   try {
     await openRoute(page, '/');
     await page.evaluate(`(async ({ session }) => {
@@ -15,6 +17,6 @@ export async function createSignedInStorage(browser: Browser, { email, password 
     })(globalThis.rimfrost)`);
     return await page.context().storageState();
   } finally {
-    await page.close();
+    await closePage();
   }
 }

@@ -2,6 +2,7 @@ import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
 
 import { LOOPBACK_HOST } from '@/dev/emulatorSettings';
 import { getPreviewUrl } from '@/scripts/lib/preview';
+import { isListenChannel } from '@/test/browser/support/trackListeners';
 
 /** Metro compiles the whole app for the first request. */
 const BUNDLE_TIMEOUT_MS = 240_000;
@@ -13,22 +14,6 @@ export const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 320, height: 640 },
 ];
-
-/**
- * The Firestore emulator keeps the listeners of a closed page and runs their queries on every
- * commit, which slows it down with each page. This sends the SDK's own closing request for them.
- */
-function terminateListenersOnClose(page: Page): void {
-  const terminateUrls = new Set<string>();
-  page.on('request', (request) => {
-    const { origin, pathname, searchParams } = new URL(request.url());
-    const sessionId = searchParams.get('SID');
-    if (!pathname.endsWith('/Listen/channel') || !sessionId) return;
-    const query = new URLSearchParams({ VER: '8', RID: '0', SID: sessionId, TYPE: 'terminate' });
-    terminateUrls.add(`${origin}${pathname}?${query}`);
-  });
-  page.on('close', () => Promise.allSettled([...terminateUrls].map((url) => fetch(url))));
-}
 
 /** Opens a blank page with storage of its own. `page.close()` releases both. */
 export async function createPage(browser: Browser, options: BrowserContextOptions = {}) {
@@ -42,7 +27,6 @@ export async function createPage(browser: Browser, options: BrowserContextOption
     permissions: ['clipboard-read', 'clipboard-write'],
     ...options,
   });
-  terminateListenersOnClose(page);
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   page.setDefaultNavigationTimeout(BUNDLE_TIMEOUT_MS);
   // Without Metro's sockets, an edit of a source file cannot reload the page.
@@ -58,10 +42,11 @@ export async function openRoute(page: Page, routePath: string): Promise<void> {
   }
 }
 
-/** Cuts the page off from the emulators and tells NetInfo so. Metro still serves the pictures. */
+/** Fails the page's requests to the emulators and tells NetInfo so. */
 export async function disconnectPage(page: Page): Promise<void> {
   await page.route(
-    (url) => url.hostname === LOOPBACK_HOST,
+    // The listeners' channel stays open, so that they can still be removed.
+    (url) => url.hostname === LOOPBACK_HOST && !isListenChannel(url),
     (route) => route.abort('internetdisconnected'),
   );
   await page.evaluate(`
