@@ -1,0 +1,58 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { lightTheme } from '@/constants/theme';
+import { readRecords } from '@/dev/seed/households';
+import { createFormatter } from '@/lib/domain/createFormatter';
+import { addMonths, getLocalDate } from '@/lib/domain/dates';
+import { buildItem } from '@/test/support/builders';
+import { fillField, pressButton } from '@/test/support/interactions';
+import { renderHouseholdApp } from '@/test/support/renderApp';
+
+const today = getLocalDate(Date.now());
+const { formatShortDate } = createFormatter('en-SE', 'SEK');
+
+const pressTab = async (name) => userEvent.press(await screen.findByRole('tab', { name }));
+const findBestBefore = (monthCount) =>
+  screen.findByText(`by ${formatShortDate(addMonths(today, monthCount), today)}`);
+
+test('acceptance check 3: an added item shows its best-before date, badge and value', async () => {
+  const { device, householdId } = await renderHouseholdApp();
+
+  await pressButton('Add item');
+  await pressButton('Minced beef');
+  await pressButton('Increase Quantity');
+  await pressButton(/^Where/);
+  await pressButton('Chest · Top');
+  await pressButton(/^Price/);
+  await fillField('Price', '45');
+  await pressButton('Save');
+  await waitFor(() => expect(screen).toHavePathname('/'));
+
+  expect(await findBestBefore(4)).toBeOnTheScreen();
+  expect(screen.getByText(/^\d+ days left$/)).toHaveStyle({ color: lightTheme.tones.fresh.text });
+  expect(screen.getByText(/^90\skr$/)).toBeOnTheScreen();
+  await act(() => device.synchronize());
+  expect(await readRecords(householdId, 'items')).toMatchObject([
+    { compartment_id: 'top', quantity: 2, unit: 'pack', unit_price: 45, frozen_on: today },
+  ]);
+});
+
+test('acceptance check 4: a shorter storage time moves the best-before date', async () => {
+  const items = [buildItem({ frozen_on: today })];
+  const { device, householdId } = await renderHouseholdApp({ records: { items } });
+  await findBestBefore(4);
+
+  await pressTab('Foods');
+  await fillField('Search foods', 'Minced beef');
+  await pressButton(/^Minced beef, 4 months/);
+  await pressButton('Decrease Months it keeps');
+  expect(await screen.findByText('1 item gets a new best-before date.')).toBeOnTheScreen();
+  await pressButton('Save');
+  await pressTab('Inventory');
+
+  expect(await findBestBefore(3)).toBeOnTheScreen();
+  await act(() => device.synchronize());
+  expect(await readRecords(householdId, 'foodTypes')).toContainEqual(
+    expect.objectContaining({ name: 'Minced beef', storage_months: 3 }),
+  );
+});
