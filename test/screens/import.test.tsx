@@ -146,6 +146,8 @@ test('exports the inventory from Settings in read-only mode', async () => {
     trialAgeDays: 31,
     records: { items: [buildItem()] },
   });
+  await waitFor(() => expect(screen).toHavePathname('/paywall'));
+  await pressButton('Close');
 
   await pressButton(/Export/);
 
