@@ -26,7 +26,7 @@ export function PermissionBanner() {
       <Banner
         tone="expiring"
         icon="notifications-off-outline"
-        message="Notifications are turned off for Rimfrost on this phone."
+        message="Notifications are turned off."
         action={{ label: 'Open settings', onPress: () => runRequest(openSettings) }}
       />
     );

@@ -13,7 +13,7 @@ const BENEFITS: { artworkId: InterfaceArtworkId; title: string; subtitle: string
   {
     artworkId: 'spiral-calendar',
     title: 'Eat it while it’s good',
-    subtitle: 'Best-before dates, worked out for you',
+    subtitle: 'Automatic best-before dates',
   },
   {
     artworkId: 'alarm-clock',

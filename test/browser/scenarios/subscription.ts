@@ -12,7 +12,7 @@ function reopenPaywall(script: string, expectedText: RegExp): Scenario['steps'] 
 
 const showSubscriptionSection: Scenario['steps'] = (page) =>
   page
-    .getByRole('heading', { name: 'Notifications' })
+    .getByRole('heading', { name: 'Subscription' })
     .evaluate((heading) => heading.scrollIntoView());
 
 export const scenarios: Scenario[] = [
