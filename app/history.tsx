@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActivityList } from '@/components/history/ActivityList';
 import { WasteSummary } from '@/components/history/WasteSummary';
-import { HouseholdLoadingState } from '@/components/household/HouseholdLoadingState';
+import { LoadingScreen } from '@/components/household/LoadingScreen';
 import { Screen } from '@/components/ui/Screen';
-import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { SPACING } from '@/constants/theme';
@@ -24,11 +23,7 @@ export default function HistoryScreen() {
   const header = <StackHeader title="History" />;
 
   if (!isLoaded) {
-    return (
-      <ScrollScreen header={header}>
-        <HouseholdLoadingState />
-      </ScrollScreen>
-    );
+    return <LoadingScreen header={header} />;
   }
   return (
     <Screen header={header}>

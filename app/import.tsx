@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
-import { HouseholdLoadingState } from '@/components/household/HouseholdLoadingState';
+import { LoadingScreen } from '@/components/household/LoadingScreen';
 import { PreviewStep } from '@/components/import/PreviewStep';
 import { ProgressStep } from '@/components/import/ProgressStep';
 import { SourceStep } from '@/components/import/SourceStep';
 import { useDiscardGuard } from '@/components/ui/hooks/useDiscardGuard';
-import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useImportSource } from '@/hooks/import/useImportSource';
 import { useHousehold } from '@/hooks/useHousehold';
@@ -20,11 +19,7 @@ export default function ImportScreen() {
   useDiscardGuard(hasInput && importedItemCount === null);
 
   if (!isLoaded) {
-    return (
-      <ScrollScreen header={<StackHeader title="Import a list" leading="close" />}>
-        <HouseholdLoadingState />
-      </ScrollScreen>
-    );
+    return <LoadingScreen header={<StackHeader title="Import a list" leading="close" />} />;
   }
   if (importedItemCount !== null) return <ProgressStep itemCount={importedItemCount} />;
   if (source.state.status === 'loaded') {

@@ -29,7 +29,7 @@ export default function HouseholdSetupScreen() {
         />
       )}
       <FormIntro artworkId="house-with-garden" title="Your household">
-        Everyone in a household sees the same freezers.
+        Everyone in it sees the same freezers.
       </FormIntro>
       <SegmentedControl
         label="Household setup"

@@ -1,10 +1,9 @@
 import { FoodList } from '@/components/foods/FoodList';
 import { FoodsHeader } from '@/components/foods/FoodsHeader';
 import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
-import { HouseholdLoadingState } from '@/components/household/HouseholdLoadingState';
+import { LoadingScreen } from '@/components/household/LoadingScreen';
 import { FloatingAddButton } from '@/components/ui/FloatingAddButton';
 import { Screen } from '@/components/ui/Screen';
-import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useHousehold } from '@/hooks/useHousehold';
 
@@ -13,11 +12,7 @@ export default function FoodsScreen() {
   const openForm = useOpenForm();
 
   if (!isLoaded) {
-    return (
-      <ScrollScreen header={<TabHeader title="Foods" />}>
-        <HouseholdLoadingState />
-      </ScrollScreen>
-    );
+    return <LoadingScreen header={<TabHeader title="Foods" />} />;
   }
   return (
     <Screen

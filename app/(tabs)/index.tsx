@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { HouseholdLoadingState } from '@/components/household/HouseholdLoadingState';
+import { LoadingScreen } from '@/components/household/LoadingScreen';
 import { useAddItem } from '@/components/inventory/hooks/useAddItem';
 import { useInventoryView } from '@/components/inventory/hooks/useInventoryView';
 import { useItemSelection } from '@/components/inventory/hooks/useItemSelection';
@@ -13,7 +13,6 @@ import { SelectionActionBar } from '@/components/inventory/SelectionActionBar';
 import { SelectionHeader } from '@/components/inventory/SelectionHeader';
 import { FloatingAddButton } from '@/components/ui/FloatingAddButton';
 import { Screen } from '@/components/ui/Screen';
-import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useHousehold } from '@/hooks/useHousehold';
 import { usePreferencesStore } from '@/hooks/usePreference';
 
@@ -22,11 +21,7 @@ export default function InventoryScreen() {
   const arePreferencesLoaded = useStore(usePreferencesStore(), (state) => state.isLoaded);
   if (isHouseholdLoaded && arePreferencesLoaded) return <LoadedInventory />;
 
-  return (
-    <ScrollScreen header={<InventoryHeader title="Inventory" />}>
-      <HouseholdLoadingState />
-    </ScrollScreen>
-  );
+  return <LoadingScreen header={<InventoryHeader title="Inventory" />} />;
 }
 
 function LoadedInventory() {

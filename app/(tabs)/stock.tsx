@@ -2,13 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 
 import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
-import { HouseholdLoadingState } from '@/components/household/HouseholdLoadingState';
+import { LoadingScreen } from '@/components/household/LoadingScreen';
 import { MinimumsList } from '@/components/stock/MinimumsList';
 import { ShoppingList } from '@/components/stock/ShoppingList';
 import { StockHeader } from '@/components/stock/StockHeader';
 import { FloatingAddButton } from '@/components/ui/FloatingAddButton';
 import { Screen } from '@/components/ui/Screen';
-import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHousehold } from '@/hooks/useHousehold';
 import { useStockLevels } from '@/hooks/useStockLevels';
@@ -30,11 +29,7 @@ export default function StockScreen() {
   const header = <StockHeader view={view} ruleCount={levels.length} shortLevels={shortLevels} />;
 
   if (!isLoaded) {
-    return (
-      <ScrollScreen header={header}>
-        <HouseholdLoadingState />
-      </ScrollScreen>
-    );
+    return <LoadingScreen header={header} />;
   }
   return (
     <Screen

@@ -2,8 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { FoodForm } from '@/components/foods/FoodForm';
-import { HouseholdLoadingState } from '@/components/household/HouseholdLoadingState';
-import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { LoadingScreen } from '@/components/household/LoadingScreen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useHousehold } from '@/hooks/useHousehold';
 import { useServices } from '@/hooks/useServices';
@@ -17,9 +16,5 @@ export default function AddFoodScreen() {
   const fields = createCustomFood(typeof name === 'string' ? name : '');
 
   if (isLoaded) return <FoodForm initialFood={{ ...fields, id }} />;
-  return (
-    <ScrollScreen header={<StackHeader title="Add food" leading="close" />}>
-      <HouseholdLoadingState />
-    </ScrollScreen>
-  );
+  return <LoadingScreen header={<StackHeader title="Add food" leading="close" />} />;
 }

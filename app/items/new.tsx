@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useStore } from 'zustand';
 
-import { HouseholdLoadingState } from '@/components/household/HouseholdLoadingState';
+import { LoadingScreen } from '@/components/household/LoadingScreen';
 import { AddItemFlow } from '@/components/itemForm/AddItemFlow';
-import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useHousehold } from '@/hooks/useHousehold';
 import { usePreferencesStore } from '@/hooks/usePreference';
@@ -14,9 +13,5 @@ export default function AddItemScreen() {
   const arePreferencesLoaded = useStore(usePreferencesStore(), (state) => state.isLoaded);
 
   if (isLoaded && arePreferencesLoaded) return <AddItemFlow routeParams={routeParams} />;
-  return (
-    <ScrollScreen header={<StackHeader title="Add item" leading="close" />}>
-      <HouseholdLoadingState />
-    </ScrollScreen>
-  );
+  return <LoadingScreen header={<StackHeader title="Add item" leading="close" />} />;
 }

@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { HouseholdLoadingState } from '@/components/household/HouseholdLoadingState';
+import { LoadingScreen } from '@/components/household/LoadingScreen';
 import { NewMealForm } from '@/components/meals/form/NewMealForm';
-import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useHousehold } from '@/hooks/useHousehold';
 
@@ -11,9 +10,5 @@ export default function NewMealScreen() {
   const isLoaded = useHousehold((state) => state.isLoaded);
   if (isLoaded) return <NewMealForm date={date} itemId={itemId} />;
 
-  return (
-    <ScrollScreen header={<StackHeader leading="close" />}>
-      <HouseholdLoadingState />
-    </ScrollScreen>
-  );
+  return <LoadingScreen header={<StackHeader leading="close" />} />;
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { FoodPicker } from '@/components/foods/FoodPicker';
 import { useRunCommands } from '@/components/household/hooks/useRunCommands';
+import { useSubmitOnce } from '@/components/household/hooks/useSubmitOnce';
 import { useStockRuleForm } from '@/components/stock/hooks/useStockRuleForm';
 import { MinimumCard } from '@/components/stock/MinimumCard';
 import { AppText } from '@/components/ui/AppText';
@@ -14,6 +15,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useRequestNotificationPermission } from '@/hooks/useRequestNotificationPermission';
 import { useServices } from '@/hooks/useServices';
 import { getDefaultQuantity } from '@/lib/domain/quantity';
+import type { StockRuleFields } from '@/lib/domain/records/stockRule';
 import type { FoodReference } from '@/lib/mutations/commands';
 
 export default function AddStockRuleScreen() {
@@ -24,6 +26,7 @@ export default function AddStockRuleScreen() {
   const form = useStockRuleForm({ min_quantity: 1, unit: 'pack' });
   const runCommands = useRunCommands();
   const requestNotificationPermission = useRequestNotificationPermission();
+  const submitOnce = useSubmitOnce(form.handleSubmit);
   const leaveWithoutAsking = useDiscardGuard(food !== null);
 
   function selectFood(selectedFood: FoodReference) {
@@ -32,25 +35,26 @@ export default function AddStockRuleScreen() {
     form.reset({ unit, min_quantity: formatDecimalInput(getDefaultQuantity(unit)) });
   }
 
-  const saveRule = form.handleSubmit(async (fields) => {
-    if (!food) return;
+  async function saveRule(fields: StockRuleFields) {
+    if (!food) return false;
     const isSaved = await runCommands(
       [{ type: 'createStockRule', arguments: { id, food, fields } }],
       {
         onRejection: (message) => form.setError('unit', { message }),
       },
     );
-    if (!isSaved) return;
+    if (!isSaved) return false;
     leaveWithoutAsking();
     await requestNotificationPermission();
-  });
+    return true;
+  }
 
   return (
     <FormScreen
       header={<StackHeader title="Add minimum" leading="close" />}
       footer={
         <BottomActionBar>
-          <Button label="Save" isDisabled={!food} onPress={saveRule} />
+          <Button label="Save" isDisabled={!food} onPress={() => submitOnce(saveRule)} />
         </BottomActionBar>
       }
     >

@@ -21,14 +21,22 @@ const SETUP_MODES = {
   create: {
     schema: z.object({ text: householdNameSchema }),
     sessionAction: 'createHousehold',
-    inputProps: { label: 'Household name', placeholder: 'The Lindqvists', autoCapitalize: 'words' },
+    inputProps: {
+      label: 'Household name',
+      placeholder: 'For example, Home',
+      autoCapitalize: 'words',
+    },
     explanation: `Your ${TRIAL_DAYS}-day free trial starts now, with nothing to pay or cancel. You can invite the others afterwards.`,
     submitLabel: 'Create household',
   },
   join: {
     schema: z.object({ text: inviteCodeSchema }),
     sessionAction: 'joinHousehold',
-    inputProps: { label: 'Invite code', placeholder: 'ABCD 2345', autoCapitalize: 'characters' },
+    inputProps: {
+      label: 'Invite code',
+      placeholder: '8 letters and digits',
+      autoCapitalize: 'characters',
+    },
     explanation: 'Anyone in the household can find the code in their Settings.',
     submitLabel: 'Join household',
   },

@@ -10,14 +10,12 @@ import { useRefreshControl } from '@/components/household/hooks/useRefreshContro
 import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingAddButton';
+import { NO_SCROLL_ANCHOR } from '@/components/ui/listProps';
 import { SearchField } from '@/components/ui/SearchField';
 import { SPACING } from '@/constants/theme';
 import { filterFoodTypes, type FoodFilter } from '@/lib/domain/foods/filterFoodTypes';
 import { searchFoodTypes } from '@/lib/domain/foods/searchFoodTypes';
 import type { FoodType } from '@/lib/domain/records/foodType';
-
-// Anchoring to a visible row would scroll the search field away when a filter changes the rows.
-const NO_SCROLL_ANCHOR = { disabled: true };
 
 export function FoodList() {
   const foodTypes = useSortedFoodTypes();

@@ -68,7 +68,7 @@ export function WasteSummary() {
                 key={food.foodTypeId}
                 leading={<FoodTile foodTypeId={food.foodTypeId} />}
                 title={foodTypes.get(food.foodTypeId)?.name ?? food.name}
-                subtitle={`Thrown away ${formatCount(food.discardCount, 'time')}`}
+                subtitle={`Thrown away ${food.discardCount === 1 ? 'once' : `${food.discardCount} times`}`}
                 trailing={
                   food.discardedValue > 0 && (
                     <AppText variant="bodyStrong">{formatMoney(food.discardedValue, 0)}</AppText>

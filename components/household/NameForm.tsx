@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { useSubmitOnce } from '@/components/household/hooks/useSubmitOnce';
 import { BottomActionBar } from '@/components/ui/BottomActionBar';
 import { Button } from '@/components/ui/Button';
 import { ControlledTextField } from '@/components/ui/ControlledTextField';
@@ -36,16 +37,19 @@ export function NameForm({ title, initialName, nameSchema, onSave, ...fieldProps
     resolver: zodResolver(z.object({ name: nameSchema })),
     defaultValues: { name: initialName },
   });
+  const submitOnce = useSubmitOnce(handleSubmit);
   const leaveWithoutAsking = useDiscardGuard(formState.isDirty);
 
-  const submitForm = handleSubmit(async ({ name }) => {
+  async function saveName({ name }: { name: string }) {
     const isSaved = await onSave({
       name,
       previousName,
       showError: (message) => setError('name', { message }),
     });
     if (isSaved) leaveWithoutAsking();
-  });
+    return isSaved;
+  }
+  const submitForm = () => submitOnce(saveName);
 
   return (
     <FormScreen
@@ -62,7 +66,7 @@ export function NameForm({ title, initialName, nameSchema, onSave, ...fieldProps
         name="name"
         autoFocus
         returnKeyType="done"
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={submitForm}
       />
     </FormScreen>
   );

@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import { useRefreshControl } from '@/components/household/hooks/useRefreshControl';
 import { GroupedRow } from '@/components/ui/GroupedRow';
+import { NO_SCROLL_ANCHOR } from '@/components/ui/listProps';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SPACING } from '@/constants/theme';
 
@@ -62,8 +63,7 @@ export function SectionedList<Row>({
         )
       }
       refreshControl={refreshControl}
-      // Anchoring to a visible row would hide a row that is added at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       contentContainerStyle={{ paddingHorizontal: SPACING.gutter, paddingBottom }}
     />
   );

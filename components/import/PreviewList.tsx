@@ -7,6 +7,7 @@ import { PreviewSkippedRow } from '@/components/import/PreviewSkippedRow';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { GroupedRow } from '@/components/ui/GroupedRow';
+import { NO_SCROLL_ANCHOR } from '@/components/ui/listProps';
 import { SPACING, type Tone } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import { isRowSelected } from '@/lib/transfer/createImportPlan';
@@ -49,8 +50,7 @@ export function PreviewList({ rows, selectionByLine, onSelect, header }: Preview
       extraData={selectionByLine}
       keyExtractor={(row) => String(row.lineNumber)}
       getItemType={(row) => row.status}
-      // The header changes height as the user answers, and must stay in view when it does.
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>

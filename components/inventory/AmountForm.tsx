@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { FoodSummary } from '@/components/foods/FoodSummary';
 import { AmountStepper } from '@/components/household/AmountStepper';
+import { useSubmitOnce } from '@/components/household/hooks/useSubmitOnce';
 import { formatAmountShortcut } from '@/components/inventory/amountLabels';
 import { AppText } from '@/components/ui/AppText';
 import { BottomActionBar } from '@/components/ui/BottomActionBar';
@@ -47,21 +48,24 @@ export function AmountForm({ entry, actionLabel, onSave, children }: AmountFormP
     defaultValues: { amount: formatDecimalInput(smallestQuantity) },
   });
   const { field, fieldState } = useController({ control, name: 'amount' });
+  const submitOnce = useSubmitOnce(handleSubmit);
   const leaveWithoutAsking = useDiscardGuard(formState.isDirty);
 
   const quantity = parseDecimal(field.value) ?? 0;
   const remainingQuantity = Math.max(subtractQuantities(item.quantity, quantity), 0);
 
-  const submitForm = handleSubmit(async ({ amount }) => {
-    if (await onSave(amount)) leaveWithoutAsking();
-  });
+  async function saveAmount({ amount }: { amount: number }) {
+    const isSaved = await onSave(amount);
+    if (isSaved) leaveWithoutAsking();
+    return isSaved;
+  }
 
   return (
     <FormScreen
       header={<StackHeader title={actionLabel} leading="close" />}
       footer={
         <BottomActionBar>
-          <Button label={actionLabel} onPress={submitForm} />
+          <Button label={actionLabel} onPress={() => submitOnce(saveAmount)} />
         </BottomActionBar>
       }
     >

@@ -11,6 +11,7 @@ import { useItemActions } from '@/components/inventory/hooks/useItemActions';
 import type { ItemSelection } from '@/components/inventory/hooks/useItemSelection';
 import { ItemRow } from '@/components/inventory/ItemRow';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingAddButton';
+import { NO_SCROLL_ANCHOR } from '@/components/ui/listProps';
 import { SPACING } from '@/constants/theme';
 import { useRecords } from '@/hooks/useHousehold';
 import { usePreference } from '@/hooks/usePreference';
@@ -24,9 +25,6 @@ interface InventoryListProps {
   header: ReactElement;
   emptyState: ReactElement;
 }
-
-// Anchoring to a visible row would scroll the search field away when a filter changes the rows.
-const NO_SCROLL_ANCHOR = { disabled: true };
 
 const getRowKey = (row: InventoryRow) => row.key;
 const getRowType = (row: InventoryRow) => row.type;

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useRunCommands } from '@/components/household/hooks/useRunCommands';
+import { useSubmitOnce } from '@/components/household/hooks/useSubmitOnce';
 import { useStockRuleForm } from '@/components/stock/hooks/useStockRuleForm';
 import { MinimumCard } from '@/components/stock/MinimumCard';
 import { BottomActionBar } from '@/components/ui/BottomActionBar';
@@ -8,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { useDiscardGuard } from '@/components/ui/hooks/useDiscardGuard';
 import { StackHeader } from '@/components/ui/StackHeader';
-import type { StockRule } from '@/lib/domain/records/stockRule';
+import type { StockRule, StockRuleFields } from '@/lib/domain/records/stockRule';
 import type { FoodReference } from '@/lib/mutations/commands';
 
 export function EditStockRuleForm({ rule, food }: { rule: StockRule; food: FoodReference }) {
@@ -16,9 +17,10 @@ export function EditStockRuleForm({ rule, food }: { rule: StockRule; food: FoodR
   const form = useStockRuleForm(previous);
   const { isDirty } = form.formState;
   const runCommands = useRunCommands();
+  const submitOnce = useSubmitOnce(form.handleSubmit);
   const leaveWithoutAsking = useDiscardGuard(isDirty);
 
-  const saveRule = form.handleSubmit(async (next) => {
+  async function saveRule(next: StockRuleFields) {
     const isSaved =
       !isDirty ||
       (await runCommands(
@@ -31,7 +33,8 @@ export function EditStockRuleForm({ rule, food }: { rule: StockRule; food: FoodR
         { onRejection: (message) => form.setError('unit', { message }) },
       ));
     if (isSaved) leaveWithoutAsking();
-  });
+    return isSaved;
+  }
 
   async function deleteRule() {
     const isDeleted = await runCommands(
@@ -50,7 +53,7 @@ export function EditStockRuleForm({ rule, food }: { rule: StockRule; food: FoodR
       footer={
         <BottomActionBar>
           <Button variant="destructive" label="Delete" onPress={deleteRule} />
-          <Button label="Save" onPress={saveRule} />
+          <Button label="Save" onPress={() => submitOnce(saveRule)} />
         </BottomActionBar>
       }
     >

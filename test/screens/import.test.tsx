@@ -4,13 +4,10 @@ import { getStringAsync } from 'expo-clipboard';
 import { readRecords } from '@/dev/seed/households';
 import { buildFreezer, buildItem } from '@/test/support/builders';
 import { expectAccessibleControls } from '@/test/support/expectAccessibleControls';
+import { pressButton } from '@/test/support/interactions';
 import { renderHouseholdApp, restartApp } from '@/test/support/renderApp';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false, busy: false }));
-}
 
 async function openFile(content, options = {}) {
   const app = await renderHouseholdApp({ initialUrl: '/import', ...options });

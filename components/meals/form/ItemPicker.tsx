@@ -7,6 +7,7 @@ import { BottomActionBar } from '@/components/ui/BottomActionBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedRow } from '@/components/ui/GroupedRow';
+import { NO_SCROLL_ANCHOR } from '@/components/ui/listProps';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { StackHeader } from '@/components/ui/StackHeader';
@@ -83,7 +84,7 @@ export function ItemPicker({
         keyExtractor={(entry) => entry.item.id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         contentContainerStyle={styles.list}
         ListEmptyComponent={emptyState}
         renderItem={({ item: entry, index }) => (

@@ -1,16 +1,13 @@
 import type { Page } from 'playwright-core';
 
+import { pressButton } from '@/test/browser/support/interactions';
 import { disconnectPage } from '@/test/browser/support/previewPage';
 import type { Scenario } from '@/test/browser/support/Scenario';
-
-function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function submitSignIn(page: Page) {
   await page.getByLabel('E-mail address').fill('nobody@example.com');
   await page.getByLabel('Password', { exact: true }).fill('wrong-password');
-  await clickButton(page, 'Sign in');
+  await pressButton(page, 'Sign in');
 }
 
 export const scenarios: Scenario[] = [
@@ -30,7 +27,7 @@ export const scenarios: Scenario[] = [
     name: 'register errors',
     variant: 'signedOut',
     path: '/register',
-    steps: (page) => clickButton(page, 'Create account'),
+    steps: (page) => pressButton(page, 'Create account'),
   },
   { name: 'forgot password', variant: 'signedOut', path: '/forgot-password' },
   {
@@ -38,7 +35,7 @@ export const scenarios: Scenario[] = [
     variant: 'signedOut',
     path: '/forgot-password?email=nobody@example.com',
     steps: async (page) => {
-      await clickButton(page, 'Send reset link');
+      await pressButton(page, 'Send reset link');
       await page.getByText('Link sent').waitFor();
     },
   },
@@ -50,7 +47,7 @@ export const scenarios: Scenario[] = [
     steps: async (page) => {
       await page.getByRole('radio', { name: 'Join with code' }).click();
       await page.getByLabel('Invite code').fill('ABCD2345');
-      await clickButton(page, 'Join household');
+      await pressButton(page, 'Join household');
       await page.getByText('Code not found').waitFor();
     },
   },

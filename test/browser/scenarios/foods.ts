@@ -1,11 +1,7 @@
-import type { Page } from 'playwright-core';
-
 import { readRecords, writeRecords } from '@/dev/seed/households';
+import { pressButton } from '@/test/browser/support/interactions';
 import type { Scenario } from '@/test/browser/support/Scenario';
 import { buildFoodType, buildItem } from '@/test/support/builders';
-
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
 
 const seedChangedFoods: Scenario['seed'] = async ({ householdId }) => {
   const foodTypes = await readRecords(householdId, 'foodTypes');

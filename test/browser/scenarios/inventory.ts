@@ -1,10 +1,8 @@
 import type { Page } from 'playwright-core';
 
+import { pressButton, waitForText } from '@/test/browser/support/interactions';
 import type { Scenario } from '@/test/browser/support/Scenario';
 
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).first().click();
-const waitForText = (page: Page, text: string | RegExp) => page.getByText(text).first().waitFor();
 const searchFor = (page: Page, query: string) =>
   page.getByLabel('Search your freezers').fill(query);
 

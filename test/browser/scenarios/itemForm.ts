@@ -1,12 +1,11 @@
 import type { Page } from 'playwright-core';
 
+import { pressButton } from '@/test/browser/support/interactions';
 import type { Scenario } from '@/test/browser/support/Scenario';
 
 const ADD_PATH = '/items/new';
 const PREFILLED_PATH = `${ADD_PATH}?foodTypeId=chicken-thighs&quantity=2&unit=pack&unitPrice=45`;
 
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
 const searchFoods = (page: Page, query: string) =>
   page.getByLabel('Search foods or type your own').fill(query);
 
