@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
+import { useRequestWithToast } from '@/components/app/hooks/useRequestWithToast';
 import { AccountLinks } from '@/components/auth/AccountLinks';
 import { FormIntro } from '@/components/auth/FormIntro';
 import { useCooldown } from '@/components/auth/hooks/useCooldown';
-import { useRequestWithToast } from '@/components/auth/hooks/useRequestWithToast';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useToast } from '@/components/ui/hooks/useToast';

@@ -1,5 +1,5 @@
+import { useRequestWithToast } from '@/components/app/hooks/useRequestWithToast';
 import { AccountLinks } from '@/components/auth/AccountLinks';
-import { useRequestWithToast } from '@/components/auth/hooks/useRequestWithToast';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';

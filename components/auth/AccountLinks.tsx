@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { useRequestWithToast } from '@/components/auth/hooks/useRequestWithToast';
+import { useRequestWithToast } from '@/components/app/hooks/useRequestWithToast';
 import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/theme';
 import { useSession } from '@/hooks/useSession';

@@ -1,7 +1,7 @@
 import { openSettings } from 'expo-linking';
 import { useCallback, useEffect, useState } from 'react';
 
-import { useRequestWithToast } from '@/components/auth/hooks/useRequestWithToast';
+import { useRequestWithToast } from '@/components/app/hooks/useRequestWithToast';
 import { Banner } from '@/components/ui/Banner';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useRequestNotificationPermission } from '@/hooks/useRequestNotificationPermission';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { useRequestWithToast } from '@/components/auth/hooks/useRequestWithToast';
+import { useRequestWithToast } from '@/components/app/hooks/useRequestWithToast';
 import { describeDeparture } from '@/components/settings/describeDeparture';
 import { useConfirm } from '@/components/ui/hooks/useConfirm';
 import { ListRow } from '@/components/ui/ListRow';

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Share, StyleSheet, View } from 'react-native';
 
-import { useRequestWithToast } from '@/components/auth/hooks/useRequestWithToast';
+import { useRequestWithToast } from '@/components/app/hooks/useRequestWithToast';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';

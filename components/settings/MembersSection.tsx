@@ -1,4 +1,4 @@
-import { useRequestWithToast } from '@/components/auth/hooks/useRequestWithToast';
+import { useRequestWithToast } from '@/components/app/hooks/useRequestWithToast';
 import { Avatar } from '@/components/settings/Avatar';
 import { InviteCard } from '@/components/settings/InviteCard';
 import { useConfirm } from '@/components/ui/hooks/useConfirm';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { Share, StyleSheet, View } from 'react-native';
 
-import { useRequestWithToast } from '@/components/auth/hooks/useRequestWithToast';
+import { useRequestWithToast } from '@/components/app/hooks/useRequestWithToast';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabHeader } from '@/components/ui/TabHeader';

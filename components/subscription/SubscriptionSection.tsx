@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 
-import { useRequestWithToast } from '@/components/auth/hooks/useRequestWithToast';
+import { useRequestWithToast } from '@/components/app/hooks/useRequestWithToast';
 import { useHasEverSubscribed } from '@/components/subscription/hooks/useHasEverSubscribed';
 import { STORE } from '@/components/subscription/store';
 import { Badge } from '@/components/ui/Badge';

@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 import { StyleSheet, View } from 'react-native';
 
-import { useRequestWithToast } from '@/components/auth/hooks/useRequestWithToast';
+import { useRequestWithToast } from '@/components/app/hooks/useRequestWithToast';
 import { STORE } from '@/components/subscription/store';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
