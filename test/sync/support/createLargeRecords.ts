@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { LIMITS } from '@/constants/limits';
+import { getElementCyclic } from '@/dev/seed/seedContext';
 import { addDays, getLocalDate } from '@/lib/domain/dates';
 import {
   buildFoodType,
@@ -17,15 +18,19 @@ const EVENT_COUNT = 10_000;
 const MEAL_COUNT = 1200;
 const USER_IDS = ['Xk3mPq9ZrT1vB7nW5cY2aLdE8fGh', 'Qw8eRt2YuI6oPa4SdF0gHj1KlZxC'];
 
-const createList = (length, createElement) =>
-  Array.from({ length }, (_, index) => createElement(index));
-const getCyclic = (elements, index) => elements[(index * 7) % elements.length];
+function createList<Element>(length: number, createElement: (index: number) => Element) {
+  return Array.from({ length }, (_, index) => createElement(index));
+}
+
+function getCyclic<Element>(elements: Element[], index: number): Element {
+  return getElementCyclic(elements, index * 7);
+}
 
 /** A household at its limits, with 13 months of history and ids of their real length. */
 export function createLargeRecords(itemCount: number = LIMITS.itemCount) {
   const now = Date.now();
-  const getPastDate = (index) => addDays(getLocalDate(now), -(index % 365));
-  const createMetadata = (index) => ({
+  const getPastDate = (index: number) => addDays(getLocalDate(now), -(index % 365));
+  const createMetadata = (index: number) => ({
     id: randomUUID(),
     updated_at: now - index * 1000,
     updated_by: getCyclic(USER_IDS, index),
@@ -39,7 +44,7 @@ export function createLargeRecords(itemCount: number = LIMITS.itemCount) {
       aliases: [`alias ${index}`],
     }),
   );
-  const createItemFields = (index) =>
+  const createItemFields = (index: number) =>
     buildItemFields({
       food_type_id: getCyclic(foodTypes, index).id,
       compartment_id: getCyclic(compartments, index).id,
