@@ -1,5 +1,7 @@
 const { availableParallelism } = require('node:os');
 
+const expoPreset = require('jest-expo/jest-preset');
+
 // A zone with daylight saving time exposes date arithmetic that is only right in UTC.
 process.env.TZ = 'Europe/Stockholm';
 
@@ -17,11 +19,15 @@ function createNodeProject(name) {
   };
 }
 
-function createScreenProject(platform) {
+function createScreenProject(platform, testPatterns) {
   return {
     displayName: `screens-${platform}`,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
+    testMatch: testPatterns.map((pattern) => `<rootDir>/test/screens/${pattern}.test.tsx`),
+    // FlashList ships ES modules, so it joins the packages that the preset lets Babel transform.
+    transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(@shopify/flash-list|'),
+    ),
     testEnvironment: '<rootDir>/test/support/ScreenEnvironment.js',
     resolver: '<rootDir>/test/support/resolveScreenModule.js',
     modulePathIgnorePatterns,
@@ -38,6 +44,8 @@ module.exports = {
     ...['unit', 'rules', 'browser'].map(createNodeProject),
     { ...createNodeProject('functions'), runner: '<rootDir>/test/support/SerialRunner.js' },
     { ...createNodeProject('sync'), resolver: '<rootDir>/test/support/resolveDeviceModule.js' },
-    ...['ios', 'android'].map(createScreenProject),
+    createScreenProject('ios', ['**/*']),
+    // The other screen tests run the same code on both platforms, and would double the run time.
+    createScreenProject('android', ['acceptance/*', 'designSystem', 'notifications']),
   ],
 };

@@ -35,7 +35,10 @@ export async function createPage(browser: Browser, options: BrowserContextOption
 }
 
 export async function openRoute(page: Page, routePath: string): Promise<void> {
-  const bundleResponse = page.waitForResponse(/index\.tsx\.bundle/, { timeout: BUNDLE_TIMEOUT_MS });
+  const bundleResponse = page.waitForResponse(
+    (response) => response.request().resourceType() === 'script',
+    { timeout: BUNDLE_TIMEOUT_MS },
+  );
   const [response] = await Promise.all([bundleResponse, page.goto(routePath)]);
   if (!response.ok()) {
     throw new Error(`Metro could not build the app: ${(await response.text()).slice(0, 1000)}`);
