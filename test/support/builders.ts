@@ -113,7 +113,11 @@ export function buildItemEvent(overrides = {}) {
 
 /** Takes arrays of records. The default freezer and food are those of `buildItem`. */
 export function buildHouseholdData(records = {}) {
-  const collections = { freezers: [buildFreezer()], foodTypes: [buildFoodType()], ...records };
+  const collections: Record<string, { id: string }[]> = {
+    freezers: [buildFreezer()],
+    foodTypes: [buildFoodType()],
+    ...records,
+  };
   return Object.fromEntries(
     COLLECTION_NAMES.map((name) => [
       name,
