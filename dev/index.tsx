@@ -12,6 +12,7 @@ import { connectEmulators } from '@/dev/connectEmulators';
 import { consoleCrashReporter } from '@/dev/consoleCrashReporter';
 import { createConsoleReminderScheduler } from '@/dev/createConsoleReminderScheduler';
 import { FIREBASE_OPTIONS, getEmulatorPorts, LOOPBACK_HOST } from '@/dev/emulatorSettings';
+import { keepCoveredScreensLaidOut } from '@/dev/keepCoveredScreensLaidOut';
 import { SAMPLE_LEGAL_LINKS } from '@/dev/sampleLegalLinks';
 import { createAuthPersistence } from '@/lib/firebase/createAuthPersistence';
 import { createFirebaseBackend } from '@/lib/firebase/createFirebaseBackend';
@@ -58,6 +59,7 @@ const session = createSession(services);
 if (isBrowser) {
   // react-native-web's BackHandler logs an error for each listener.
   BackHandler.addEventListener = () => ({ remove: () => {} });
+  keepCoveredScreensLaidOut();
   // For the browser's console and for Playwright.
   Object.assign(globalThis, { rimfrost: { services, session } });
 } else {
