@@ -15,7 +15,12 @@ export function addDays(date: string, dayCount: number): string {
 
 /** Adds calendar months, clamping to the last day of a shorter month. */
 export function addMonths(date: string, monthCount: number): string {
-  return dayjs(date).add(monthCount, 'month').format(DATE_FORMAT);
+  // Start-up calls this for every item, and dayjs takes over ten times as long.
+  const year = Number(date.slice(0, 4));
+  const monthIndex = Number(date.slice(5, 7)) - 1 + monthCount;
+  const sameDayTime = Date.UTC(year, monthIndex, Number(date.slice(8)));
+  const lastDayTime = Date.UTC(year, monthIndex + 1, 0);
+  return new Date(Math.min(sameDayTime, lastDayTime)).toISOString().slice(0, DATE_FORMAT.length);
 }
 
 /** Negative when `endDate` is before `startDate`. */
