@@ -1,8 +1,8 @@
 const path = require('node:path');
 
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('../scripts/lib/createMetroConfig');
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 // The app's source is in the parent directory, which is not a workspace of its own.
 config.watchFolders = [path.dirname(__dirname)];
 
