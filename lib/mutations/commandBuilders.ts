@@ -46,19 +46,36 @@ export function createMoveCommands(
   }));
 }
 
+function createEventUndoCommand(mutationId: string, amounts: readonly ItemAmount[]): Command {
+  const event_ids = amounts.map((_, index) => getEventId(mutationId, index));
+  return { type: 'undoItemEvents', arguments: { event_ids } };
+}
+
+export function createReopenMealCommand(
+  meal_plan_id: string,
+  previous_status: CommandArguments['reopenMeal']['previous_status'],
+  cooked_event_id: string | null = null,
+): Command {
+  return { type: 'reopenMeal', arguments: { meal_plan_id, previous_status, cooked_event_id } };
+}
+
 /** Returns the commands that reverse a mutation, or none when it has no Undo. */
 export function createUndoCommands(mutation: Mutation): Command[] {
   switch (mutation.type) {
     case 'removeItems':
-    case 'moveItems': {
-      const event_ids = mutation.arguments.amounts.map((_, index) =>
-        getEventId(mutation.id, index),
-      );
-      return [{ type: 'undoItemEvents', arguments: { event_ids } }];
+    case 'moveItems':
+      return [createEventUndoCommand(mutation.id, mutation.arguments.amounts)];
+    case 'cookMeal': {
+      const { meal_plan_id } = mutation.arguments;
+      return [createReopenMealCommand(meal_plan_id, 'cooked', getEventId(mutation.id, 0))];
     }
-    case 'cookMeal':
-    case 'cancelMeal':
-      return [{ type: 'reopenMeal', arguments: mutation.arguments }];
+    case 'cancelMeal': {
+      const { meal_plan_id, removal } = mutation.arguments;
+      const reopenCommand = createReopenMealCommand(meal_plan_id, 'cancelled');
+      if (!removal) return [reopenCommand];
+      // The stock must be restored before the meal can reserve it.
+      return [createEventUndoCommand(mutation.id, removal.amounts), reopenCommand];
+    }
     case 'setMealThawing': {
       const { meal_plan_id, is_thawing } = mutation.arguments;
       return [{ type: 'setMealThawing', arguments: { meal_plan_id, is_thawing: !is_thawing } }];

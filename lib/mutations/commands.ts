@@ -40,6 +40,12 @@ const itemAmountSchema = z.object({
 });
 export type ItemAmount = z.infer<typeof itemAmountSchema>;
 
+const removalSchema = z.object({
+  reason: z.enum(['taken_out', 'discarded', 'deleted']),
+  amounts: createBatchSchema(itemAmountSchema),
+});
+export type ItemRemoval = z.infer<typeof removalSchema>;
+
 /** A null quantity means that the meal has no line for the item. */
 const lineEditSchema = z.object({
   item_id: idSchema,
@@ -51,6 +57,8 @@ export type LineEdit = z.infer<typeof lineEditSchema>;
 
 const freezerIdSchema = z.object({ freezer_id: idSchema });
 const mealPlanIdSchema = z.object({ meal_plan_id: idSchema });
+/** `removal` deducts a thawing meal's food, and applies only while the meal is planned. */
+const mealRemovalSchema = mealPlanIdSchema.extend({ removal: removalSchema.nullable() });
 const nameEditSchema = createEditSchema(z.object({ name: locationNameSchema }));
 
 function defineCommand<Type extends string, Arguments extends z.ZodType>(
@@ -79,13 +87,7 @@ export const commandSchema = z.discriminatedUnion('type', [
       food: foodReferenceSchema.nullable(),
     }),
   ),
-  defineCommand(
-    'removeItems',
-    z.object({
-      reason: z.enum(['taken_out', 'discarded', 'deleted']),
-      amounts: createBatchSchema(itemAmountSchema),
-    }),
-  ),
+  defineCommand('removeItems', removalSchema),
   defineCommand(
     'moveItems',
     z.object({ destination: itemLocationSchema, amounts: createBatchSchema(itemAmountSchema) }),
@@ -132,10 +134,17 @@ export const commandSchema = z.discriminatedUnion('type', [
   ),
   defineCommand('setMealThawing', mealPlanIdSchema.extend({ is_thawing: z.boolean() })),
   defineCommand('cookMeal', mealPlanIdSchema),
-  defineCommand('cancelMeal', mealPlanIdSchema),
-  /** Undoes `cookMeal` or `cancelMeal`. */
-  defineCommand('reopenMeal', mealPlanIdSchema),
-  defineCommand('deleteMeal', mealPlanIdSchema),
+  defineCommand('cancelMeal', mealRemovalSchema),
+  defineCommand(
+    'reopenMeal',
+    mealPlanIdSchema.extend({
+      /** The status to reverse. A meal with another status is left unchanged. */
+      previous_status: z.enum(['cooked', 'cancelled']),
+      /** Set by the Undo of `cookMeal`, so that it reverses no other member's cooking. */
+      cooked_event_id: idSchema.nullable(),
+    }),
+  ),
+  defineCommand('deleteMeal', mealRemovalSchema),
 
   defineCommand(
     'createStockRule',

@@ -7,16 +7,31 @@ function listKeys<Fields extends object>(fields: Fields): (keyof Fields)[] {
   return Object.keys(fields) as (keyof Fields)[];
 }
 
+/** Returns the keys that match, and those in the same group as a key that matches. */
+function selectKeys<Key>(
+  keys: Key[],
+  isMatch: (key: Key) => boolean,
+  keyGroups: readonly (readonly Key[])[],
+): Key[] {
+  const groupedKeys = keyGroups.filter((group) => group.some(isMatch)).flat();
+  return keys.filter((key) => isMatch(key) || groupedKeys.includes(key));
+}
+
 function pickFields<Fields>(fields: Partial<Fields>, keys: (keyof Fields)[]): Partial<Fields> {
   return Object.fromEntries(keys.map((key) => [key, fields[key]])) as Partial<Fields>;
 }
 
-/** Returns the fields of `next` that differ from `original`, the record as the form opened it. */
+/**
+ * Returns the fields of `next` that differ from `original`, the record as the form opened it.
+ * `coupledKeys` are all included if one differs.
+ */
 export function createEdit<Fields extends object>(
   original: NoInfer<Fields>,
   next: Fields,
+  coupledKeys: readonly (keyof NoInfer<Fields>)[] = [],
 ): Edit<Fields> {
-  const changedKeys = listKeys(next).filter((key) => next[key] !== original[key]);
+  const hasChanged = (key: keyof Fields) => key in next && next[key] !== original[key];
+  const changedKeys = selectKeys(listKeys(next), hasChanged, [coupledKeys]);
   return { previous: pickFields(original, changedKeys), next: pickFields(next, changedKeys) };
 }
 
@@ -36,23 +51,20 @@ interface MergeResult<Fields> {
   lostEdit: Edit<Fields> | null;
 }
 
-/** Merges field by field. `coupledKeys` only make sense together, so they all lose if one does. */
+/** Merges field by field. The keys of a group in `coupledKeyGroups` all lose if one does. */
 export function mergeEdit<Fields extends object>(
   record: NoInfer<Fields> & { updated_at: number },
   { previous, next }: Edit<Fields>,
   editedAt: number,
-  coupledKeys: (keyof Fields)[] = [],
+  coupledKeyGroups: readonly (readonly (keyof NoInfer<Fields>)[])[] = [],
 ): MergeResult<Fields> {
   const times = { editedAt, updatedAt: record.updated_at };
   const hasLost = (key: keyof Fields) =>
     key in next &&
     losesConflict({ previous: previous[key], current: record[key], next: next[key] }, times);
-  const haveCoupledKeysLost = coupledKeys.some(hasLost);
 
   const keys = listKeys(next);
-  const lostKeys = keys.filter(
-    (key) => hasLost(key) || (haveCoupledKeysLost && coupledKeys.includes(key)),
-  );
+  const lostKeys = selectKeys(keys, hasLost, coupledKeyGroups);
   const changedKeys = keys.filter((key) => !lostKeys.includes(key) && record[key] !== next[key]);
 
   return {

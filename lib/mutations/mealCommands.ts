@@ -1,6 +1,7 @@
 import type { MealFormOutput } from '@/lib/domain/meals/mealForm';
 import type { Recipe } from '@/lib/domain/recipe';
 import type { MealLine, MealPlan } from '@/lib/domain/records/mealPlan';
+import { createReopenMealCommand } from '@/lib/mutations/commandBuilders';
 import type { Command, LineEdit } from '@/lib/mutations/commands';
 import { createEdit } from '@/lib/mutations/edits';
 
@@ -59,4 +60,12 @@ export function createSetRecipeCommands(
     arguments: { meal_plan_id: id, edit: { previous: from, next: to }, line_edits: [] },
   });
   return { command: createCommand(previous, next), undoCommand: createCommand(next, previous) };
+}
+
+/** The food of a cancelled meal is no longer thawing, so the meal gets its reminder back. */
+export function createPlanAgainCommands(meal_plan_id: string): Command[] {
+  return [
+    createReopenMealCommand(meal_plan_id, 'cancelled'),
+    { type: 'setMealThawing', arguments: { meal_plan_id, is_thawing: false } },
+  ];
 }

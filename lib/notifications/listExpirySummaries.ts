@@ -3,9 +3,9 @@ import dayjs from 'dayjs';
 import type { Formatter } from '@/lib/domain/createFormatter';
 import { addDays, getLocalDate } from '@/lib/domain/dates';
 import { EXPIRING_THRESHOLD_DAYS } from '@/lib/domain/expiry';
+import { formatNameList } from '@/lib/domain/formatNameList';
 import { type InventoryEntry, listInventoryEntries } from '@/lib/domain/inventoryEntries';
 import type { HouseholdData } from '@/lib/domain/records/householdData';
-import { formatNameList } from '@/lib/notifications/formatNameList';
 import type { Reminder } from '@/lib/services/ReminderScheduler';
 
 const DAYS_PER_WEEK = 7;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Formatter } from '@/lib/domain/createFormatter';
 import { evaluateStockRules, type StockLevel } from '@/lib/domain/evaluateStockRules';
-import { formatNameList } from '@/lib/notifications/formatNameList';
+import { formatNameList } from '@/lib/domain/formatNameList';
 import type { ReminderContent } from '@/lib/services/ReminderScheduler';
 import type { Services } from '@/lib/services/Services';
 import type { HouseholdClient } from '@/lib/sync/HouseholdClient';

@@ -44,7 +44,7 @@ export function useItemActions() {
     async function takeOutQuantity(entry: InventoryEntry, quantity?: number) {
       const meal = await questions.chooseMeal(entry);
       if (meal === null) return false;
-      if (meal !== 'none') return commands.startThawing(meal);
+      if (meal !== 'none') return commands.startThawing(meal, entry.item.id);
       if (quantity === undefined) return removeChosenAmount(entry, 'taken_out');
       return commands.removeQuantity(entry, quantity, 'taken_out');
     }

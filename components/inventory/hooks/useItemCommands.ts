@@ -6,9 +6,9 @@ import { REMOVAL_LABELS, type RemovalReason } from '@/components/inventory/amoun
 import { useItemQuestions } from '@/components/inventory/hooks/useItemQuestions';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHouseholdClient } from '@/hooks/useHousehold';
-import { getMealTitle } from '@/lib/domain/getMealTitle';
 import type { InventoryEntry } from '@/lib/domain/inventoryEntries';
 import { formatLocation } from '@/lib/domain/locations';
+import { formatThawingMessage } from '@/lib/domain/meals/mealText';
 import type { ItemLocation } from '@/lib/domain/records/item';
 import type { MealPlan } from '@/lib/domain/records/mealPlan';
 import {
@@ -87,11 +87,11 @@ export function useItemCommands() {
         return moveAmounts(amounts, destination, formatEntries(entries));
       },
 
-      async startThawing(mealPlan: MealPlan) {
+      async startThawing(mealPlan: MealPlan, itemId: string) {
         const isSaved = await runCommands(
           [{ type: 'setMealThawing', arguments: { meal_plan_id: mealPlan.id, is_thawing: true } }],
           {
-            successMessage: `Thawing for ${getMealTitle(mealPlan)}`,
+            successMessage: formatThawingMessage(mealPlan, itemId),
             // Undo must not reverse an earlier take-out for the same meal.
             undoCommands: mealPlan.taken_out_at === null ? undefined : [],
           },

@@ -7,7 +7,12 @@ import { useHouseholdClient } from '@/hooks/useHousehold';
 import { usePreferencesStore } from '@/hooks/usePreference';
 import { getSectionId } from '@/lib/domain/inventory/sections';
 import { subtractQuantities } from '@/lib/domain/quantity';
-import type { Item, ItemFields, ItemLocation } from '@/lib/domain/records/item';
+import {
+  type Item,
+  ITEM_LOCATION_KEYS,
+  type ItemFields,
+  type ItemLocation,
+} from '@/lib/domain/records/item';
 import type { ItemFormOutput } from '@/lib/itemForm/createItemFormSchema';
 import type { NewItem } from '@/lib/mutations/commands';
 import { createEdit } from '@/lib/mutations/edits';
@@ -52,7 +57,11 @@ export function useSaveItem() {
   }
 
   async function editItem(original: Item, { food, fields }: ItemFormOutput): Promise<boolean> {
-    const edit = createEdit<ItemFields>(original, { ...fields, food_type_id: food.id });
+    const edit = createEdit<ItemFields>(
+      original,
+      { ...fields, food_type_id: food.id },
+      ITEM_LOCATION_KEYS,
+    );
     const { next } = edit;
     if (Object.keys(next).length === 0) return true;
     if ('quantity' in next && !(await confirmQuantity(original.id, fields))) return false;
@@ -63,7 +72,7 @@ export function useSaveItem() {
       [{ type: 'editItem', arguments: { item_id, unit, edit, food: changedFood } }],
       { successMessage: `Saved ${fields.label ?? food.name}` },
     );
-    if (isSaved && ('freezer_id' in next || 'compartment_id' in next)) {
+    if (isSaved && 'freezer_id' in next) {
       updatePreferences(createRevealPreferences(fields));
     }
     return isSaved;

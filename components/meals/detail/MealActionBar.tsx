@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import type { MealPlan } from '@/lib/domain/records/mealPlan';
 
 export function MealActionBar({ mealPlan }: { mealPlan: MealPlan }) {
-  const { cookMeal, setThawing, reopenMeal, freezeLeftovers } = useMealActions();
+  const { cookMeal, setThawing, planAgain, freezeLeftovers } = useMealActions();
   const { status, taken_out_at, lines } = mealPlan;
   const isFrozen = status === 'planned' && taken_out_at === null && lines.length > 0;
 
@@ -21,7 +21,7 @@ export function MealActionBar({ mealPlan }: { mealPlan: MealPlan }) {
       {status === 'cooked' && (
         <Button label="Freeze leftovers" icon="snow" onPress={() => freezeLeftovers(mealPlan)} />
       )}
-      {status === 'cancelled' && <Button label="Plan again" onPress={() => reopenMeal(mealPlan)} />}
+      {status === 'cancelled' && <Button label="Plan again" onPress={() => planAgain(mealPlan)} />}
     </BottomActionBar>
   );
 }

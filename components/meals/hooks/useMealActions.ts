@@ -2,31 +2,47 @@ import * as Haptics from 'expo-haptics';
 
 import { useRunCommands } from '@/components/household/hooks/useRunCommands';
 import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
+import { useToast } from '@/components/ui/hooks/useToast';
 import { getMealTitle } from '@/lib/domain/getMealTitle';
 import type { Recipe } from '@/lib/domain/recipe';
 import type { MealPlan } from '@/lib/domain/records/mealPlan';
-import { createSetRecipeCommands } from '@/lib/mutations/mealCommands';
+import { createReopenMealCommand } from '@/lib/mutations/commandBuilders';
+import type { Command, ItemRemoval } from '@/lib/mutations/commands';
+import { createPlanAgainCommands, createSetRecipeCommands } from '@/lib/mutations/mealCommands';
+import type { Rejection } from '@/lib/mutations/rejections';
 
 /** A predefined food's id is its key. */
 const LEFTOVERS_FOOD_TYPE_ID = 'leftovers';
+const STOCK_REJECTIONS: readonly Rejection[] = ['planExceedsStock', 'itemNotFound', 'unitChanged'];
 
 /** The actions that save resolve with whether the change was saved. */
 export function useMealActions() {
   const runCommands = useRunCommands();
   const openForm = useOpenForm();
+  const showToast = useToast();
 
-  function changeStatus(
-    type: 'cookMeal' | 'cancelMeal' | 'reopenMeal' | 'deleteMeal',
-    mealPlan: MealPlan,
-    outcome: string,
-  ) {
-    return runCommands([{ type, arguments: { meal_plan_id: mealPlan.id } }], {
-      successMessage: `${getMealTitle(mealPlan)} ${outcome}`,
+  function changeStatus(command: Command, mealPlan: MealPlan, outcome: string) {
+    return runCommands([command], { successMessage: `${getMealTitle(mealPlan)} ${outcome}` });
+  }
+
+  function planAgain(mealPlan: MealPlan) {
+    return runCommands(createPlanAgainCommands(mealPlan.id), {
+      successMessage: `${getMealTitle(mealPlan)} is planned again`,
+      undoCommands: [],
+      onRejection(message, rejection) {
+        if (!STOCK_REJECTIONS.includes(rejection)) return showToast({ message });
+        // A cancelled meal cannot be edited.
+        showToast({
+          message: 'Some of its food is no longer free',
+          action: { label: 'Plan a new meal', onPress: () => openForm('/meals/new') },
+        });
+      },
     });
   }
 
   async function cookMeal(mealPlan: MealPlan) {
-    const isSaved = await changeStatus('cookMeal', mealPlan, 'is cooked');
+    const command: Command = { type: 'cookMeal', arguments: { meal_plan_id: mealPlan.id } };
+    const isSaved = await changeStatus(command, mealPlan, 'is cooked');
     if (isSaved) void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
     return isSaved;
   }
@@ -64,8 +80,20 @@ export function useMealActions() {
     setThawing,
     setRecipe,
     freezeLeftovers,
-    cancelMeal: (mealPlan: MealPlan) => changeStatus('cancelMeal', mealPlan, 'is cancelled'),
-    reopenMeal: (mealPlan: MealPlan) => changeStatus('reopenMeal', mealPlan, 'is planned again'),
-    deleteMeal: (mealPlan: MealPlan) => changeStatus('deleteMeal', mealPlan, 'is deleted'),
+    planAgain,
+    markNotCooked: (mealPlan: MealPlan) =>
+      changeStatus(createReopenMealCommand(mealPlan.id, 'cooked'), mealPlan, 'is planned again'),
+    cancelMeal: (mealPlan: MealPlan, removal: ItemRemoval | null) =>
+      changeStatus(
+        { type: 'cancelMeal', arguments: { meal_plan_id: mealPlan.id, removal } },
+        mealPlan,
+        'is cancelled',
+      ),
+    deleteMeal: (mealPlan: MealPlan, removal: ItemRemoval | null) =>
+      changeStatus(
+        { type: 'deleteMeal', arguments: { meal_plan_id: mealPlan.id, removal } },
+        mealPlan,
+        'is deleted',
+      ),
   };
 }

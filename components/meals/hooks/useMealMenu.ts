@@ -6,19 +6,41 @@ import { useChoice } from '@/components/ui/hooks/useChoice';
 import { useConfirm } from '@/components/ui/hooks/useConfirm';
 import { getMealTitle } from '@/lib/domain/getMealTitle';
 import type { MealPlan } from '@/lib/domain/records/mealPlan';
+import type { ItemRemoval } from '@/lib/mutations/commands';
 
 const DELETION_MESSAGES: Record<MealPlan['status'], string> = {
-  planned: 'The meal and its reminder are removed for everyone. Its food stays in the inventory.',
+  planned:
+    'The meal and its reminder are removed for everyone. Food in the freezer stays in the inventory.',
   cooked: 'The meal is removed for everyone. Its food still counts as eaten.',
   cancelled: 'The meal is removed for everyone.',
 };
+
+const THAWED_FOOD_OPTIONS: ChoiceOption<ItemRemoval['reason'] | 'none'>[] = [
+  { value: 'none', label: 'Back in the freezer', icon: 'snow-outline' },
+  { value: 'taken_out', label: 'Used for something else', icon: 'restaurant-outline' },
+  { value: 'discarded', label: 'Thrown away', icon: 'trash-outline' },
+];
 
 /** Returns a function that opens the meal's less common actions. */
 export function useMealMenu(mealPlan: MealPlan): () => Promise<void> {
   const checkWriteAccess = useWriteGuard();
   const choose = useChoice();
   const confirm = useConfirm();
-  const { setThawing, cancelMeal, reopenMeal, deleteMeal } = useMealActions();
+  const { setThawing, cancelMeal, markNotCooked, deleteMeal } = useMealActions();
+
+  /** Asks first about a thawing meal's food, which is out of the freezer but not yet deducted. */
+  async function cancelOrDeleteMeal(runAction: typeof cancelMeal): Promise<boolean> {
+    const { status, taken_out_at, lines } = mealPlan;
+    if (status !== 'planned' || taken_out_at === null || lines.length === 0) {
+      return runAction(mealPlan, null);
+    }
+    const reason = await choose({
+      title: 'What happened to the food that was taken out?',
+      options: THAWED_FOOD_OPTIONS,
+    });
+    if (reason === null) return false;
+    return runAction(mealPlan, reason === 'none' ? null : { reason, amounts: lines });
+  }
 
   async function confirmDeletion() {
     const isConfirmed = await confirm({
@@ -27,7 +49,7 @@ export function useMealMenu(mealPlan: MealPlan): () => Promise<void> {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed && (await deleteMeal(mealPlan))) closeRoute();
+    if (isConfirmed && (await cancelOrDeleteMeal(deleteMeal))) closeRoute();
   }
 
   return async function openMenu() {
@@ -47,7 +69,7 @@ export function useMealMenu(mealPlan: MealPlan): () => Promise<void> {
         label: 'Cancel meal',
         subtitle: 'Frees its food for other meals',
         icon: 'close-circle-outline',
-        value: () => cancelMeal(mealPlan),
+        value: () => cancelOrDeleteMeal(cancelMeal),
       });
     }
     if (mealPlan.status === 'cooked') {
@@ -55,7 +77,7 @@ export function useMealMenu(mealPlan: MealPlan): () => Promise<void> {
         label: 'Mark as not cooked',
         subtitle: 'Puts its food back in the inventory',
         icon: 'arrow-undo-outline',
-        value: () => reopenMeal(mealPlan),
+        value: () => markNotCooked(mealPlan),
       });
     }
     options.push({

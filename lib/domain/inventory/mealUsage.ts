@@ -17,18 +17,19 @@ export interface Removal {
 }
 
 /**
- * Lists the uses that a take-out may be for. A meal that is already thawing stays in the list,
- * since its other items would otherwise be deducted twice.
+ * Lists the uses that a take-out may be for. Overdue and thawing meals are included, since cooking
+ * them would otherwise deduct the item a second time.
  */
 export function listUpcomingUses(
   mealPlans: Iterable<MealPlan>,
   itemId: string,
   today: string,
 ): PlannedUse[] {
-  return listPlannedUses(mealPlans, itemId).filter(({ mealPlan }) => {
-    const dayCount = countDaysBetween(today, mealPlan.date);
-    return dayCount >= 0 && dayCount <= UPCOMING_DAY_COUNT;
-  });
+  return listPlannedUses(mealPlans, itemId).filter(
+    ({ mealPlan }) =>
+      mealPlan.taken_out_at !== null ||
+      countDaysBetween(today, mealPlan.date) <= UPCOMING_DAY_COUNT,
+  );
 }
 
 /** Lists the planned meals that use an item of which `removals` leave less than is planned. */

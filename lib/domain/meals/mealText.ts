@@ -1,5 +1,6 @@
 import type { Formatter } from '@/lib/domain/createFormatter';
 import { countDaysBetween, getLocalDate } from '@/lib/domain/dates';
+import { formatNameList } from '@/lib/domain/formatNameList';
 import { getMealTitle, MEAL_SLOT_LABELS } from '@/lib/domain/getMealTitle';
 import { formatLocation } from '@/lib/domain/locations';
 import type { HouseholdData } from '@/lib/domain/records/householdData';
@@ -81,4 +82,12 @@ export function formatFreeQuantity(item: Item, freeQuantity: number, formatter: 
   return freeQuantity < item.quantity
     ? `${formatter.formatNumber(freeQuantity)} of ${stockText}`
     : stockText;
+}
+
+/** Names the meal's other foods, because the first take-out cancels the whole meal's reminder. */
+export function formatThawingMessage(mealPlan: MealPlan, takenOutItemId: string): string {
+  const message = `Thawing for ${getMealTitle(mealPlan)}`;
+  const otherLines = mealPlan.lines.filter((line) => line.item_id !== takenOutItemId);
+  if (mealPlan.taken_out_at !== null || otherLines.length === 0) return message;
+  return `${message}. Also take out ${formatNameList(otherLines.map((line) => line.food_name))}`;
 }

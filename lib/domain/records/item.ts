@@ -37,3 +37,6 @@ export type ItemFields = z.infer<typeof itemFieldsSchema>;
 /** A deleted item keeps its last positive `quantity`. */
 export const itemSchema = recordMetadataSchema.extend(itemFieldsSchema.shape);
 export type Item = z.infer<typeof itemSchema>;
+
+/** A compartment belongs to one freezer, so an edit carries both fields or neither. */
+export const ITEM_LOCATION_KEYS = itemLocationSchema.keyof().options;

@@ -1,6 +1,6 @@
 import { listPlannedUses } from '@/lib/domain/plannedQuantities';
 import { subtractQuantities } from '@/lib/domain/quantity';
-import type { Item, ItemFields } from '@/lib/domain/records/item';
+import { type Item, ITEM_LOCATION_KEYS, type ItemFields } from '@/lib/domain/records/item';
 import type { Command, CommandArguments } from '@/lib/mutations/commands';
 import type { Draft } from '@/lib/mutations/Draft';
 import { mergeEdit } from '@/lib/mutations/edits';
@@ -43,8 +43,8 @@ export function editItem(draft: Draft, input: CommandArguments['editItem']): Com
   const editsAmount = AMOUNT_KEYS.some((key) => key in edit.next);
   if (editsAmount && item.unit !== input.unit) throw new RejectionError('unitChanged');
 
-  const coupledKeys = 'unit' in edit.next ? AMOUNT_KEYS : [];
-  const { changedFields, lostEdit } = mergeEdit(item, edit, draft.context.editedAt, coupledKeys);
+  const keyGroups = [ITEM_LOCATION_KEYS, 'unit' in edit.next ? AMOUNT_KEYS : []];
+  const { changedFields, lostEdit } = mergeEdit(item, edit, draft.context.editedAt, keyGroups);
 
   if (changedFields) {
     const editedItem = { ...item, ...changedFields };

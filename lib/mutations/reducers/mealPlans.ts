@@ -2,6 +2,7 @@ import type { MealPlan } from '@/lib/domain/records/mealPlan';
 import type { Command, CommandArguments, ItemAmount, LineEdit } from '@/lib/mutations/commands';
 import type { Draft } from '@/lib/mutations/Draft';
 import { losesConflict, mergeEdit } from '@/lib/mutations/edits';
+import { removeItems } from '@/lib/mutations/reducers/removeItems';
 import { RejectionError } from '@/lib/mutations/rejections';
 import {
   getLineQuantity,
@@ -55,8 +56,7 @@ export function editMeal(
   if (mealPlan.status !== 'planned') throw new RejectionError('mealNotPlanned');
 
   const { changedFields, lostEdit } = mergeEdit(mealPlan, edit, editedAt, [
-    'recipe_id',
-    'recipe_title',
+    ['recipe_id', 'recipe_title'],
   ]);
   const { changedLines, lostLines } = mergeLineEdits(mealPlan, line_edits, editedAt);
   if (changedFields) draft.putRecord('mealPlans', { ...mealPlan, ...changedFields });
@@ -71,7 +71,12 @@ export function editMeal(
   }
 }
 
-export function deleteMeal(draft: Draft, { meal_plan_id }: CommandArguments['deleteMeal']): void {
+export function deleteMeal(
+  draft: Draft,
+  { meal_plan_id, removal }: CommandArguments['deleteMeal'],
+): void {
   const mealPlan = draft.findRecord('mealPlans', meal_plan_id);
-  if (mealPlan) draft.deleteRecord('mealPlans', mealPlan);
+  if (!mealPlan) return;
+  draft.deleteRecord('mealPlans', mealPlan);
+  if (removal && mealPlan.status === 'planned') removeItems(draft, removal);
 }

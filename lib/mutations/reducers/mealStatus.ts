@@ -1,6 +1,7 @@
 import type { MealPlan } from '@/lib/domain/records/mealPlan';
 import type { CommandArguments } from '@/lib/mutations/commands';
 import type { Draft } from '@/lib/mutations/Draft';
+import { removeItems } from '@/lib/mutations/reducers/removeItems';
 import { RejectionError } from '@/lib/mutations/rejections';
 import { deductQuantity } from '@/lib/mutations/steps/deductQuantity';
 import { createMealLine, rejectOverplanning } from '@/lib/mutations/steps/mealLines';
@@ -42,14 +43,27 @@ export function cookMeal(draft: Draft, { meal_plan_id }: CommandArguments['cookM
   for (const amount of amounts) deductQuantity(draft, amount, { type: 'cooked', meal_plan_id });
 }
 
-export function cancelMeal(draft: Draft, { meal_plan_id }: CommandArguments['cancelMeal']): void {
+export function cancelMeal(
+  draft: Draft,
+  { meal_plan_id, removal }: CommandArguments['cancelMeal'],
+): void {
   const mealPlan = findMealToFinish(draft, meal_plan_id, 'cancelled');
-  if (mealPlan) draft.putRecord('mealPlans', { ...mealPlan, status: 'cancelled' });
+  if (!mealPlan) return;
+  draft.putRecord('mealPlans', { ...mealPlan, status: 'cancelled' });
+  if (removal) removeItems(draft, removal);
 }
 
-export function reopenMeal(draft: Draft, { meal_plan_id }: CommandArguments['reopenMeal']): void {
+export function reopenMeal(
+  draft: Draft,
+  { meal_plan_id, previous_status, cooked_event_id }: CommandArguments['reopenMeal'],
+): void {
   const mealPlan = requireRecord(draft, 'mealPlans', meal_plan_id);
-  if (mealPlan.status === 'planned') return;
+  if (mealPlan.status !== previous_status) return;
+  // Cooking a meal without lines records no event.
+  if (cooked_event_id && mealPlan.lines.length > 0) {
+    const cookedEvent = draft.findRecord('itemEvents', cooked_event_id);
+    if (!cookedEvent || cookedEvent.is_undone) return;
+  }
 
   for (const event of draft.listRecords('itemEvents')) {
     if (event.meal_plan_id === meal_plan_id) undoItemEvent(draft, event);

@@ -34,8 +34,7 @@ export function editStockRule(
 ): Command | void {
   const rule = requireRecord(draft, 'stockRules', stock_rule_id);
   const { changedFields, lostEdit } = mergeEdit(rule, edit, draft.context.editedAt, [
-    'min_quantity',
-    'unit',
+    ['min_quantity', 'unit'],
   ]);
   if (changedFields) putUniqueRule(draft, { ...rule, ...changedFields });
   if (lostEdit) return { type: 'editStockRule', arguments: { stock_rule_id, edit } };

@@ -49,7 +49,10 @@ export function rejectOverplanning(draft: Draft, mealPlanId: string): void {
   }
 }
 
-/** Shrinks the item's plan lines to fit `stockQuantity`, from the latest meal backwards. */
+/**
+ * Shrinks the item's plan lines to fit `stockQuantity`, from the latest meal backwards. Thawing
+ * meals are reduced last, because their food has already left the freezer.
+ */
 export function reducePlanLines(
   draft: Draft,
   itemId: string,
@@ -59,8 +62,10 @@ export function reducePlanLines(
   const plannedQuantity = sumQuantities(uses.map(({ line }) => line.quantity));
   let excessQuantity = subtractQuantities(plannedQuantity, stockQuantity);
 
+  const thawingUses = uses.filter(({ mealPlan }) => mealPlan.taken_out_at !== null);
+  const frozenUses = uses.filter(({ mealPlan }) => mealPlan.taken_out_at === null);
   const reductions: PlanReductions = [];
-  for (const { mealPlan, line } of uses.reverse()) {
+  for (const { mealPlan, line } of [...thawingUses, ...frozenUses].reverse()) {
     if (excessQuantity <= 0) break;
     const quantity = Math.min(line.quantity, excessQuantity);
     setLineQuantity(draft, mealPlan.id, itemId, subtractQuantities(line.quantity, quantity));

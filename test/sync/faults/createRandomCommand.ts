@@ -1,4 +1,5 @@
 import { addDays, getLocalDate } from '@/lib/domain/dates';
+import { ITEM_LOCATION_KEYS } from '@/lib/domain/records/item';
 import { createFoodReference } from '@/lib/mutations/commandBuilders';
 import { createEdit } from '@/lib/mutations/edits';
 import { buildItemFields, buildMealPlanFields } from '@/test/support/builders';
@@ -67,6 +68,11 @@ function createContext(state, choices: number[], createId: () => string) {
   };
 }
 
+function createMealRemoval({ id, taken_out_at, lines }) {
+  const isThawing = taken_out_at !== null && lines.length > 0;
+  return { meal_plan_id: id, removal: isThawing ? { reason: 'discarded', amounts: lines } : null };
+}
+
 const ARGUMENT_FACTORIES = {
   addItem: ({ createItem }) => createItem(),
   importItems: ({ createItem }) => ({ items: [createItem(), createItem()], row_count: 2 }),
@@ -81,7 +87,7 @@ const ARGUMENT_FACTORIES = {
       { food_type_id: food.id },
       pickLocation(),
     ]);
-    const edit = createEdit(item, fields);
+    const edit = createEdit(item, fields, ITEM_LOCATION_KEYS);
     return { item_id: item.id, unit: item.unit, edit, food: edit.next.food_type_id ? food : null };
   },
   removeItems: ({ pick, pickAmounts }) => ({
@@ -163,9 +169,12 @@ const ARGUMENT_FACTORIES = {
     return { meal_plan_id: meal.id, is_thawing: meal.taken_out_at === null };
   },
   cookMeal: ({ pickMeal }) => ({ meal_plan_id: pickMeal().id }),
-  cancelMeal: ({ pickMeal }) => ({ meal_plan_id: pickMeal().id }),
-  reopenMeal: ({ pickMeal }) => ({ meal_plan_id: pickMeal(false).id }),
-  deleteMeal: ({ pickRecord }) => ({ meal_plan_id: pickRecord('mealPlans').id }),
+  cancelMeal: ({ pickMeal }) => createMealRemoval(pickMeal()),
+  reopenMeal({ pickMeal }) {
+    const { id, status } = pickMeal(false);
+    return { meal_plan_id: id, previous_status: status, cooked_event_id: null };
+  },
+  deleteMeal: ({ pickRecord }) => createMealRemoval(pickRecord('mealPlans')),
 
   createStockRule: ({ pick, pickFood, createId }) => ({
     id: createId(),

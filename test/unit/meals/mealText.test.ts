@@ -3,6 +3,7 @@ import {
   formatLineLocations,
   formatMealSummary,
   formatMealTime,
+  formatThawingMessage,
 } from '@/lib/domain/meals/mealText';
 import {
   buildHouseholdData,
@@ -41,4 +42,14 @@ test('counts each location once', () => {
   const lines = items.map(({ id }) => ({ item_id: id }));
 
   expect(formatLineLocations(lines, buildHouseholdData({ items }))).toBe('Chest, Top + 1 more');
+});
+
+test.each([
+  [null, 'Thawing for Tacos. Also take out Peas'],
+  [1000, 'Thawing for Tacos'],
+])('with taken_out_at %p announces a take-out as "%s"', (taken_out_at, expected) => {
+  const lines = [buildMealLine(), buildMealLine({ item_id: 'peas', food_name: 'Peas' })];
+  const mealPlan = buildMealPlan({ title: 'Tacos', taken_out_at, lines });
+
+  expect(formatThawingMessage(mealPlan, 'beef')).toBe(expected);
 });

@@ -26,12 +26,16 @@ export function createReducerHarness(records = {}) {
     return { ...result, mutation };
   }
 
-  function undoCommand({ mutation }) {
-    const [command] = createUndoCommands(mutation);
-    return runCommand(command.type, command.arguments);
+  /** Returns the result of the last command. */
+  function runCommands(commands) {
+    return commands.map((command) => runCommand(command.type, command.arguments)).at(-1);
   }
 
-  return { data, runCommand, undoCommand };
+  function undoCommand({ mutation }) {
+    return runCommands(createUndoCommands(mutation));
+  }
+
+  return { data, runCommand, runCommands, undoCommand };
 }
 
 export function buildRemoval(quantity, { unit = 'pack', reason = 'taken_out' } = {}) {

@@ -1,4 +1,6 @@
-import { buildItem, buildMealLine, buildMealPlan } from '@/test/support/builders';
+import { ITEM_LOCATION_KEYS } from '@/lib/domain/records/item';
+import { createEdit } from '@/lib/mutations/edits';
+import { buildFreezer, buildItem, buildMealLine, buildMealPlan } from '@/test/support/builders';
 import { createReducerHarness } from '@/test/unit/mutations/createReducerHarness';
 
 const EARLIER_THAN_RECORD = 500;
@@ -100,4 +102,20 @@ test('lets a delete win over an edit', () => {
   );
 
   expect(result.rejection).toBe('itemNotFound');
+});
+
+test.each([
+  [2000, { freezer_id: 'chest', compartment_id: null }],
+  [EARLIER_THAN_RECORD, { freezer_id: 'garage', compartment_id: null }],
+])('merges freezer and compartment together for an edit at %i', (editedAt, expectedLocation) => {
+  const { data, runCommand } = createReducerHarness({
+    freezers: [buildFreezer(), buildFreezer({ id: 'garage', name: 'Garage', compartments: [] })],
+    items: [buildItem({ freezer_id: 'garage', compartment_id: null })],
+  });
+  const location = { freezer_id: 'chest', compartment_id: null };
+  const { previous, next } = createEdit(buildItem(), location, ITEM_LOCATION_KEYS);
+
+  runCommand('editItem', buildEdit(previous, next), editedAt);
+
+  expect(data.items.get('beef')).toMatchObject(expectedLocation);
 });

@@ -1,10 +1,11 @@
+import { createPlanAgainCommands } from '@/lib/mutations/mealCommands';
 import {
   buildItem,
   buildMealLine,
   buildMealPlan,
   buildMealPlanFields,
 } from '@/test/support/builders';
-import { createReducerHarness } from '@/test/unit/mutations/createReducerHarness';
+import { buildRemoval, createReducerHarness } from '@/test/unit/mutations/createReducerHarness';
 
 const MONDAY = { meal_plan_id: 'monday' };
 const THURSDAY_PLAN = {
@@ -45,17 +46,17 @@ describe('with 2 packs, both planned for Monday', () => {
 
   test('accepts Thursday after Monday is cancelled', () => {
     const { runCommand } = createHarness(FULLY_PLANNED);
-    runCommand('cancelMeal', MONDAY);
+    runCommand('cancelMeal', { ...MONDAY, removal: null });
 
     expect(runCommand('planMeal', THURSDAY_PLAN).status).toBe('applied');
   });
 
   test('rejects reopening Monday once Thursday has taken its food', () => {
-    const { runCommand } = createHarness(FULLY_PLANNED);
-    runCommand('cancelMeal', MONDAY);
+    const { runCommand, undoCommand } = createHarness(FULLY_PLANNED);
+    const cancellation = runCommand('cancelMeal', { ...MONDAY, removal: null });
     runCommand('planMeal', THURSDAY_PLAN);
 
-    expect(runCommand('reopenMeal', MONDAY).rejection).toBe('planExceedsStock');
+    expect(undoCommand(cancellation).rejection).toBe('planExceedsStock');
   });
 });
 
@@ -81,10 +82,23 @@ describe('with 1 of 3 packs planned', () => {
 
   test('rejects cooking a cancelled meal', () => {
     const { runCommand } = createHarness(PARTLY_PLANNED);
-    runCommand('cancelMeal', MONDAY);
+    runCommand('cancelMeal', { ...MONDAY, removal: null });
 
     expect(runCommand('cookMeal', MONDAY).rejection).toBe('mealNotPlanned');
   });
+
+  test.each(['cookMeal', 'cancelMeal'])(
+    'keeps another member’s cooking when %s is undone',
+    (type) => {
+      const { data, runCommand, undoCommand } = createHarness(PARTLY_PLANNED);
+      runCommand('cookMeal', MONDAY);
+
+      undoCommand(runCommand(type, { ...MONDAY, removal: null }));
+
+      expect(data.items.get('beef').quantity).toBe(2);
+      expect(data.mealPlans.get('monday').status).toBe('cooked');
+    },
+  );
 
   test('returns an earlier edit of a line that another device changed', () => {
     const lineEdit = buildLineEdit(2, 3);
@@ -122,4 +136,61 @@ test('rejects a meal with 21 lines', () => {
   expect(
     createReducerHarness({ items }).runCommand('planMeal', { ...THURSDAY_PLAN, lines }).rejection,
   ).toBe('mealLineLimit');
+});
+
+describe('a thawing meal that uses 1 pack', () => {
+  const DISCARD = { ...MONDAY, removal: buildRemoval(1, { reason: 'discarded' }) };
+
+  function createThawingHarness(quantity, otherMealPlans = []) {
+    return createReducerHarness({
+      items: [buildItem({ quantity })],
+      mealPlans: [buildMealPlan({ taken_out_at: 1000 }), ...otherMealPlans],
+    });
+  }
+
+  test.each(['cancelMeal', 'deleteMeal'])('%s deducts the discarded food', (type) => {
+    const { data, runCommand } = createThawingHarness(3);
+
+    runCommand(type, DISCARD);
+
+    expect(data.items.get('beef').quantity).toBe(2);
+  });
+
+  test.each(['cancelMeal', 'deleteMeal'])('%s deducts nothing once it is cooked', (type) => {
+    const { data, runCommand } = createThawingHarness(3);
+    runCommand('cookMeal', MONDAY);
+
+    runCommand(type, DISCARD);
+
+    expect(data.items.get('beef').quantity).toBe(2);
+  });
+
+  test('gets its last pack back when the cancellation is undone', () => {
+    const { data, runCommand, undoCommand } = createThawingHarness(1);
+
+    undoCommand(runCommand('cancelMeal', DISCARD));
+
+    expect(data.items.get('beef').quantity).toBe(1);
+    expect(data.mealPlans.get('monday')).toMatchObject({ status: 'planned', taken_out_at: 1000 });
+  });
+
+  test('is planned again as frozen, without restoring the discarded food', () => {
+    const { data, runCommand, runCommands } = createThawingHarness(3);
+    runCommand('cancelMeal', DISCARD);
+
+    runCommands(createPlanAgainCommands('monday'));
+
+    expect(data.items.get('beef').quantity).toBe(2);
+    expect(data.mealPlans.get('monday')).toMatchObject({ status: 'planned', taken_out_at: null });
+  });
+
+  test('keeps its line in a shortage, ahead of an earlier frozen meal', () => {
+    const sunday = buildMealPlan({ id: 'sunday', date: '2027-01-10' });
+    const { data, runCommand } = createThawingHarness(2, [sunday]);
+
+    runCommand('removeItems', buildRemoval(1));
+
+    expect(data.mealPlans.get('monday').lines).toHaveLength(1);
+    expect(data.mealPlans.get('sunday').lines).toEqual([]);
+  });
 });
