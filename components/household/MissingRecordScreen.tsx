@@ -14,7 +14,7 @@ interface MissingRecordScreenProps {
 /** Stands in for a route whose record has not loaded yet, or has been deleted. */
 export function MissingRecordScreen({
   title,
-  message = 'Someone in the household may have deleted it.',
+  message = 'Someone may have deleted it.',
   leading = 'back',
 }: MissingRecordScreenProps) {
   const isLoaded = useHousehold((state) => state.isLoaded);

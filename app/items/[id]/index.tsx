@@ -9,6 +9,7 @@ import { ItemFacts } from '@/components/inventory/ItemFacts';
 import { ItemHero } from '@/components/inventory/ItemHero';
 import { ItemLoader } from '@/components/inventory/ItemLoader';
 import { ItemMenuButton } from '@/components/inventory/ItemMenuButton';
+import { LastChangeCaption } from '@/components/inventory/LastChangeCaption';
 import { PlannedMealsSection } from '@/components/meals/PlannedMealsSection';
 import { BottomActionBar } from '@/components/ui/BottomActionBar';
 import { Button } from '@/components/ui/Button';
@@ -63,6 +64,7 @@ function ItemDetail({ entry }: { entry: InventoryEntry }) {
       <FreshnessCard entry={entry} onDiscard={() => discardItem(entry)} />
       <ItemFacts entry={entry} />
       <PlannedMealsSection itemId={id} />
+      <LastChangeCaption item={entry.item} />
     </ScrollScreen>
   );
 }

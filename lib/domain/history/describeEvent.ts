@@ -1,4 +1,5 @@
 import type { Formatter } from '@/lib/domain/createFormatter';
+import { getMemberName } from '@/lib/domain/getMemberName';
 import { formatLocation } from '@/lib/domain/locations';
 import type { HouseholdData } from '@/lib/domain/records/householdData';
 import type { ItemEvent, ItemEventType } from '@/lib/domain/records/itemEvent';
@@ -31,7 +32,7 @@ export function describeEvent(
   { members, freezers, formatter }: EventContext,
 ): string {
   const { type, author_id, item, destination } = event;
-  const authorName = members.find(({ id }) => id === author_id)?.display_name ?? 'Former member';
+  const authorName = getMemberName(members, author_id);
   const amount = formatter.formatQuantity(getEventQuantity(event), item.unit);
   const sentence = `${authorName} ${EVENT_VERBS[type]} ${amount}`;
 
