@@ -24,7 +24,7 @@ function createMealPlans(context: SeedContext, items: Item[]): MealPlan[] {
       quantity,
       unit: item.unit,
       food_type_id: foodType.id,
-      food_name: foodType.name,
+      food_name: item.label ?? foodType.name,
     };
   }
 

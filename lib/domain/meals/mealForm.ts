@@ -67,7 +67,7 @@ export function createFormLine(
     quantity: formatter.formatDecimalInput(quantity),
     unit: item.unit,
     food_type_id: foodType.id,
-    food_name: foodType.name,
+    food_name: item.label || foodType.name,
   };
 }
 

@@ -34,6 +34,7 @@ export const mealLineSchema = z.object({
   quantity: quantitySchema,
   unit: unitSchema,
   food_type_id: idSchema,
+  /** The item's label, or else the name of its food. */
   food_name: foodNameSchema,
 });
 export type MealLine = z.infer<typeof mealLineSchema>;

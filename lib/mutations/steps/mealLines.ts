@@ -10,8 +10,8 @@ import { requireRecord } from '@/lib/mutations/steps/requireRecord';
 type PlanReductions = ItemEvent['plan_reductions'];
 
 export function createMealLine(draft: Draft, itemId: string, quantity: number): MealLine {
-  const { unit, food_type_id } = requireRecord(draft, 'items', itemId);
-  const food_name = requireRecord(draft, 'foodTypes', food_type_id).name;
+  const { unit, food_type_id, label } = requireRecord(draft, 'items', itemId);
+  const food_name = label || requireRecord(draft, 'foodTypes', food_type_id).name;
   return { item_id: itemId, quantity, unit, food_type_id, food_name };
 }
 

@@ -1,3 +1,4 @@
+import { getMealTitle } from '@/lib/domain/getMealTitle';
 import { createPlanAgainCommands } from '@/lib/mutations/mealCommands';
 import {
   buildItem,
@@ -127,6 +128,16 @@ test('restores the stock and the plan when cooking is undone', () => {
     status: 'planned',
     lines: [{ quantity: 1 }],
   });
+});
+
+test('titles an untitled meal with the label of its item', () => {
+  const { data, runCommand } = createReducerHarness({
+    items: [buildItem({ label: 'Taco mince' })],
+  });
+
+  runCommand('planMeal', THURSDAY_PLAN);
+
+  expect(getMealTitle(data.mealPlans.get('thursday'))).toBe('Taco mince');
 });
 
 test('rejects a meal with 21 lines', () => {
