@@ -1,10 +1,11 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HouseholdLoadingState } from '@/components/household/HouseholdLoadingState';
 import { useSelectedWeek } from '@/components/meals/hooks/useSelectedWeek';
 import { FirstMealPrompt } from '@/components/meals/plan/FirstMealPrompt';
 import { OverdueMealsBanner } from '@/components/meals/plan/OverdueMealsBanner';
+import { ReminderPermissionBanner } from '@/components/meals/plan/ReminderPermissionBanner';
 import { WeekAgenda } from '@/components/meals/plan/WeekAgenda';
 import { WeekStrip } from '@/components/meals/plan/WeekStrip';
 import { Button } from '@/components/ui/Button';
@@ -23,7 +24,8 @@ export default function MealPlanScreen() {
   const formatter = useFormatter();
   const today = useToday();
   const isLoaded = useHousehold((state) => state.isLoaded);
-  const entries = useInventoryEntries();
+  // Items are edited on other screens, which should paint the edit first.
+  const entries = useDeferredValue(useInventoryEntries());
   const mealPlansById = useRecords('mealPlans');
   const { weekStart, isCurrentWeek, selection, selectedDate, selectDate, shiftWeek } =
     useSelectedWeek();
@@ -62,6 +64,7 @@ export default function MealPlanScreen() {
     >
       <WeekStrip days={days} selectedDate={selectedDate} onSelectDate={selectDate} />
       {isCurrentWeek && <OverdueMealsBanner mealPlans={listOverdueMeals(mealPlans, weekStart)} />}
+      {mealPlans.some(({ status }) => status === 'planned') && <ReminderPermissionBanner />}
       {isLoaded && mealPlans.length === 0 && <FirstMealPrompt />}
       {isLoaded ? (
         <WeekAgenda key={weekStart} days={days} selectedDate={selectedDate} selection={selection} />

@@ -1,25 +1,13 @@
 import { openSettings } from 'expo-linking';
-import { useCallback, useEffect, useState } from 'react';
 
 import { useRequestWithToast } from '@/components/app/hooks/useRequestWithToast';
 import { Banner } from '@/components/ui/Banner';
-import { useForegroundEffect } from '@/hooks/useForegroundEffect';
-import { useRequestNotificationPermission } from '@/hooks/useRequestNotificationPermission';
-import { useServices } from '@/hooks/useServices';
-import type { PermissionStatus } from '@/lib/services/ReminderScheduler';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 
 /** Offers the way to allow notifications. Renders nothing once they are allowed. */
 export function PermissionBanner() {
-  const { reminderScheduler, crashReporter } = useServices();
-  const requestPermission = useRequestNotificationPermission();
+  const { status, requestPermission } = useNotificationPermission();
   const runRequest = useRequestWithToast();
-  const [status, setStatus] = useState<PermissionStatus | null>(null);
-
-  const refreshStatus = useCallback(() => {
-    reminderScheduler.getPermissionStatus().then(setStatus, crashReporter.recordError);
-  }, [reminderScheduler, crashReporter]);
-  useEffect(refreshStatus, [refreshStatus]);
-  useForegroundEffect(refreshStatus);
 
   if (status === 'denied') {
     return (
@@ -39,7 +27,7 @@ export function PermissionBanner() {
         action={{
           label: 'Allow',
           accessibilityLabel: 'Allow notifications',
-          onPress: () => requestPermission().then(refreshStatus),
+          onPress: requestPermission,
         }}
       />
     );

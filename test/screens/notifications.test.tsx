@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { registerTaskAsync } from 'expo-background-task';
 import { router } from 'expo-router';
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 
 import { writeRecords } from '@/dev/seed/households';
 import { addDays, getLocalDate } from '@/lib/domain/dates';
@@ -13,7 +14,7 @@ import { fakeExpoNotifications, tapNotification } from '@/test/fakes/fakeExpoNot
 import { buildItem, buildMealPlan, buildStockRule } from '@/test/support/builders';
 import { createDevice } from '@/test/support/createDevice';
 import { createTestHousehold } from '@/test/support/createTestHousehold';
-import { pressButton } from '@/test/support/interactions';
+import { fillField, pressButton } from '@/test/support/interactions';
 import { renderApp, renderHouseholdApp, resumeApp } from '@/test/support/renderApp';
 
 jest.mock(
@@ -38,11 +39,11 @@ function waitForReminderIds(device, expectedIds) {
   });
 }
 
-async function renderSettings(permissionStatus) {
+async function renderWithPermission(permissionStatus, initialUrl = '/settings') {
   const { owner } = await createTestHousehold({ records });
   const device = await createDevice({ account: owner });
   device.reminderScheduler.setPermissionStatus(permissionStatus);
-  await renderApp(device, '/settings');
+  await renderApp(device, initialUrl);
   return device;
 }
 
@@ -50,7 +51,7 @@ test('a denied permission shows a banner that opens the system settings', async 
   const openSettings = jest
     .spyOn(jest.requireMock('expo-linking'), 'openSettings')
     .mockResolvedValue();
-  await renderSettings('denied');
+  await renderWithPermission('denied');
 
   await pressButton('Open settings');
 
@@ -58,7 +59,7 @@ test('a denied permission shows a banner that opens the system settings', async 
 });
 
 test('allowing in the system settings removes the banner and schedules the reminder', async () => {
-  const device = await renderSettings('denied');
+  const device = await renderWithPermission('denied');
   await screen.findByText(/Notifications are turned off/);
 
   device.reminderScheduler.setPermissionStatus('granted');
@@ -69,15 +70,34 @@ test('allowing in the system settings removes the banner and schedules the remin
 });
 
 test('Allow asks for permission and schedules the reminder', async () => {
-  const device = await renderSettings('undetermined');
+  const device = await renderWithPermission('undetermined');
 
   await pressButton('Allow notifications');
 
   await waitForReminderIds(device, ['monday']);
 });
 
+test('the meal plan offers the permission prompt to a member who has saved no meal', async () => {
+  const device = await renderWithPermission('undetermined', '/plan');
+
+  await pressButton('Allow notifications');
+
+  await waitForReminderIds(device, ['monday']);
+});
+
+test('only Android offers the exact alarm setting', async () => {
+  const versionSpy = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+  await renderWithPermission('granted');
+  await screen.findByText('Take-out reminders');
+
+  const rows = screen.queryAllByText('Get reminders on time');
+
+  versionSpy.mockRestore();
+  expect(rows).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+});
+
 test('turning take-out reminders off cancels them', async () => {
-  const device = await renderSettings('granted');
+  const device = await renderWithPermission('granted');
   await waitForReminderIds(device, ['monday']);
 
   await userEvent.press(await screen.findByRole('switch', { name: 'Take-out reminders' }));
@@ -99,6 +119,36 @@ test('another member’s take-out raises an alert that opens the shopping list',
 
   expect(screen).toHavePathnameWithParams('/stock?view=shopping');
   expect(router.canDismiss()).toBe(false);
+});
+
+describe('a tap over an edited form', () => {
+  async function tapOverForm(url) {
+    const { device } = await renderHouseholdApp({ records });
+    act(() => router.navigate('/meals/new'));
+    await fillField('Title (optional)', 'Soup');
+    act(() => device.reminderScheduler.openNotification(url));
+  }
+
+  test('opens a meal above the form, without a question', async () => {
+    await tapOverForm('/meals/monday');
+    await screen.findByRole('heading', { name: 'Tacos' });
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+
+    act(() => router.back());
+
+    expect(await screen.findByDisplayValue('Soup')).toBeOnTheScreen();
+  });
+
+  test('opens a tab only after the form is discarded', async () => {
+    await tapOverForm('/stock?view=shopping');
+    await screen.findByText('Discard your changes?');
+    expect(screen).toHavePathname('/meals/new');
+
+    await pressButton('Discard');
+
+    expect(await screen.findByText('Nothing to buy')).toBeOnTheScreen();
+    expect(router.canDismiss()).toBe(false);
+  });
 });
 
 async function launchByTap(url) {

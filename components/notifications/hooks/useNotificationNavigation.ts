@@ -9,10 +9,11 @@ export function useNotificationNavigation(): void {
   const [rootSegment] = useSegments();
 
   const openRoute = useEffectEvent((url: string) => {
-    // A tab would otherwise open in a second tab navigator, on top of the current screen.
-    // `canDismiss` cannot decide this: it is false until the first navigation after a link.
-    if (rootSegment !== '(tabs)' && router.canGoBack()) router.dismissAll();
-    router.navigate(url);
+    // `navigate` would open a tab in a second tab navigator, on top of the current screen.
+    // `dismissTo` is a single action, so a form's discard guard can defer all of it.
+    const isTabUrl = !url.startsWith('/meals/');
+    if (isTabUrl && rootSegment !== '(tabs)') router.dismissTo(url);
+    else router.navigate(url);
   });
   useEffect(() => reminderScheduler.onOpen((url) => openRoute(url)), [reminderScheduler]);
 }
