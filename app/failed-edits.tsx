@@ -3,8 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FailedEditCard } from '@/components/sync/FailedEditCard';
 import { closeRoute } from '@/components/ui/closeRoute';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { ScrollableEmptyState } from '@/components/ui/ScrollableEmptyState';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { SPACING } from '@/constants/theme';
 import { useHousehold } from '@/hooks/useHousehold';
@@ -16,7 +16,7 @@ export default function FailedEditsScreen() {
   return (
     <Screen header={<StackHeader title="Unsaved changes" />}>
       {failedEdits.length === 0 ? (
-        <EmptyState
+        <ScrollableEmptyState
           artworkId="check-mark-button"
           title="Nothing to review"
           message="A change that can’t be saved is kept here until you retry or discard it."

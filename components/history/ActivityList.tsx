@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EventRow } from '@/components/history/EventRow';
 import { SectionedList } from '@/components/household/SectionedList';
 import { closeRoute } from '@/components/ui/closeRoute';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { ScrollableEmptyState } from '@/components/ui/ScrollableEmptyState';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecords } from '@/hooks/useHousehold';
@@ -29,7 +29,7 @@ export function ActivityList() {
 
   if (sections.length === 0) {
     return (
-      <EmptyState
+      <ScrollableEmptyState
         artworkId="alarm-clock"
         title="Nothing has happened yet"
         message="Everything that goes in or out of your freezers is listed here."

@@ -6,10 +6,10 @@ import { FoodTile } from '@/components/household/FoodTile';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { closeRoute } from '@/components/ui/closeRoute';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { useScrollContentStyle } from '@/components/ui/hooks/useScrollContentStyle';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { ScrollableEmptyState } from '@/components/ui/ScrollableEmptyState';
 import { Section } from '@/components/ui/Section';
 import { StatTile, StatTileRow } from '@/components/ui/StatTile';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -32,7 +32,7 @@ export function WasteSummary() {
 
   if (eventCount === 0) {
     return (
-      <EmptyState
+      <ScrollableEmptyState
         artworkId="bar-chart"
         title="Nothing to sum up yet"
         message="As you use your food, you’ll see how much is eaten and how much is thrown away."

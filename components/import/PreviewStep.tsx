@@ -8,6 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { BottomActionBar } from '@/components/ui/BottomActionBar';
 import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { useBackButton } from '@/components/ui/hooks/useBackButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
@@ -40,6 +41,8 @@ export function PreviewStep({ list: { fileName, table }, onBack, onImported }: P
     () => createImportPlan(preview?.rows ?? [], selectionByLine, data),
     [preview, selectionByLine, data],
   );
+
+  useBackButton(onBack);
 
   const selectRow = useCallback((lineNumber: number, isSelected: boolean) => {
     setSelectionByLine((selection) => new Map(selection).set(lineNumber, isSelected));

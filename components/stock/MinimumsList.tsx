@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
 import { SectionedList } from '@/components/household/SectionedList';
 import { StockRuleRow } from '@/components/stock/StockRuleRow';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingAddButton';
+import { ScrollableEmptyState } from '@/components/ui/ScrollableEmptyState';
 import type { StockLevel } from '@/lib/domain/evaluateStockRules';
 
 export function MinimumsList({ levels }: { levels: StockLevel[] }) {
@@ -27,7 +27,7 @@ export function MinimumsList({ levels }: { levels: StockLevel[] }) {
 
   if (levels.length === 0) {
     return (
-      <EmptyState
+      <ScrollableEmptyState
         artworkId="basket"
         title="Never run out"
         message="Set a minimum for a food, and it goes on the shopping list when it runs low."

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
 import { SectionedList } from '@/components/household/SectionedList';
 import { ShoppingRow } from '@/components/stock/ShoppingRow';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { ScrollableEmptyState } from '@/components/ui/ScrollableEmptyState';
 import { SPACING } from '@/constants/theme';
 import type { StockLevel } from '@/lib/domain/evaluateStockRules';
 
@@ -16,7 +16,7 @@ export function ShoppingList({ shortLevels }: { shortLevels: StockLevel[] }) {
 
   if (shortLevels.length === 0) {
     return (
-      <EmptyState
+      <ScrollableEmptyState
         artworkId="shopping-cart"
         title="Nothing to buy"
         message="A food shows up here when it drops below its minimum."

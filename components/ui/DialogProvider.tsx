@@ -4,6 +4,8 @@ import {
   Fragment,
   useCallback,
   useContext,
+  useEffect,
+  useEffectEvent,
   useRef,
   useState,
   type ReactNode,
@@ -11,7 +13,7 @@ import {
 
 import { OpenDialogContext, type RenderDialog } from '@/components/ui/hooks/useOpenDialog';
 
-type Dialog = { id: number; content: ReactNode };
+type Dialog = { id: number; content: ReactNode; dismiss: () => void };
 
 const ActiveDialogContext = createContext<Dialog | null>(null);
 
@@ -31,7 +33,7 @@ export function DialogProvider({ children }: { children: ReactNode }) {
         resolve(result);
       }
       dismissLastDialog.current = () => resolve(null);
-      setDialog({ id, content: renderDialog(closeDialog) });
+      setDialog({ id, content: renderDialog(closeDialog), dismiss: () => closeDialog(null) });
     });
   }, []);
 
@@ -46,5 +48,12 @@ export function DialogProvider({ children }: { children: ReactNode }) {
 export function DialogHost() {
   const dialog = useContext(ActiveDialogContext);
   const isFocused = useIsFocused();
+  const dismissDialog = useEffectEvent(() => dialog?.dismiss());
+
+  // A swipe or a notification can leave the route while its dialog is open.
+  useEffect(() => {
+    if (isFocused) return () => dismissDialog();
+  }, [isFocused]);
+
   return dialog && isFocused ? <Fragment key={dialog.id}>{dialog.content}</Fragment> : null;
 }

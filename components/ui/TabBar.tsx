@@ -4,6 +4,7 @@ import { View, type ColorValue } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { TAB_ROLE } from '@/constants/accessibility';
 import { MAX_FONT_SCALES, RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useTheme } from '@/hooks/useTheme';
@@ -47,7 +48,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={tabBarAccessibilityLabel ?? title}
             aria-selected={isFocused}
             onPress={selectTab}

@@ -20,6 +20,7 @@ import { SwipeableRow } from '@/components/ui/SwipeableRow';
 import { TabBar } from '@/components/ui/TabBar';
 import { TextField } from '@/components/ui/TextField';
 import { UiProvider } from '@/components/ui/UiProvider';
+import { TAB_ROLE } from '@/constants/accessibility';
 
 function RootLayout() {
   return (
@@ -161,24 +162,37 @@ test('a choice resolves to the value of the pressed option', async () => {
   expect(onResult).toHaveBeenCalledWith('basket');
 });
 
+function DeleteButton({ onResult }) {
+  const confirm = useConfirm();
+  return (
+    <Button
+      label="Delete"
+      onPress={() => confirm({ title: 'Delete it?', confirmLabel: 'Yes' }).then(onResult)}
+    />
+  );
+}
+
 test('the hardware back button declines a confirmation', async () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   const onResult = jest.fn();
-  renderModal(function DeleteButton() {
-    const confirm = useConfirm();
-    return (
-      <Button
-        label="Delete"
-        onPress={() => confirm({ title: 'Delete it?', confirmLabel: 'Yes' }).then(onResult)}
-      />
-    );
-  });
+  renderModal(() => <DeleteButton onResult={onResult} />);
   await pressButton('Delete');
 
   const [, lastBackListener] = addEventListener.mock.lastCall;
   await act(async () => void lastBackListener());
 
   await waitFor(() => expect(onResult).toHaveBeenCalledWith(false));
+});
+
+test('leaving the route declines its confirmation', async () => {
+  const onResult = jest.fn();
+  renderModal(() => <DeleteButton onResult={onResult} />);
+  await pressButton('Delete');
+
+  act(() => router.back());
+
+  await waitFor(() => expect(onResult).toHaveBeenCalledWith(false));
+  expect(screen.queryByText('Delete it?')).toBeNull();
 });
 
 test('the date picker returns the pressed day when daylight saving time starts', async () => {
@@ -221,7 +235,7 @@ test('the tab bar opens the pressed tab', async () => {
   const view = renderModal(NoteForm);
   await pressButton('Close');
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Second' }));
+  fireEvent.press(screen.getByRole(TAB_ROLE, { name: 'Second' }));
 
   expect(view.getPathname()).toBe('/second');
 });

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
+import { Keyboard } from 'react-native';
 
 import { writeRecords } from '@/dev/seed/households';
 import { addDays, getLocalDate } from '@/lib/domain/dates';
@@ -50,6 +51,16 @@ describe('taking out', () => {
 
     await pressButtons('Undo');
     await screen.findByLabelText(/^Minced beef, 3 packs/);
+  });
+
+  test('dismisses the keyboard, which would cover Undo', async () => {
+    await renderItem();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressButtons('Take out Minced beef');
+
+    await screen.findByText('Took out 1 pack of Minced beef');
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   test('asks how much of a weight', async () => {

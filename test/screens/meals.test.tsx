@@ -1,6 +1,7 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
+import { TAB_ROLE } from '@/constants/accessibility';
 import { readRecords, writeRecords } from '@/dev/seed/households';
 import { MILLISECONDS_PER_DAY } from '@/lib/domain/dates';
 import { buildItem, buildMealLine, buildMealPlan } from '@/test/support/builders';
@@ -55,7 +56,7 @@ describe('the week', () => {
     await pressButton('Previous week');
     await pressButton('Back to this week');
 
-    expect(screen.getByRole('tab', { name: 'Today 5 January' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Today 5 January' })).toBeSelected();
     expectAccessibleControls();
   });
 
@@ -188,6 +189,20 @@ describe('the form', () => {
     );
   });
 
+  test('saves once when Save is tapped twice', async () => {
+    const { device } = await renderMeals('/meals/new?itemId=beef', { mealPlans: [] });
+    const enqueueCommands = jest.spyOn(device.getHouseholdClient(), 'enqueueCommands');
+    const saveButton = await screen.findByRole('button', { name: 'Save' });
+
+    await act(async () => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
+
+    await screen.findByText(/ is planned$/);
+    expect(enqueueCommands).toHaveBeenCalledTimes(1);
+  });
+
   test('saves offline and with notifications denied', async () => {
     const { device } = await renderMeals('/plan', { mealPlans: [] });
     device.reminderScheduler.setPermissionStatus('denied');
@@ -264,7 +279,7 @@ describe('a meal', () => {
     expect(screen).toHaveSearchParams({ foodTypeId: 'leftovers', unit: 'portion', label: 'Tacos' });
   });
 
-  test('is not planned again when its food has gone to another meal', async () => {
+  test('offers a new meal in place of planning it again when its food has gone to another meal', async () => {
     const otherMeal = buildMealPlan({ lines: [buildMealLine({ quantity: 2 })] });
     await renderMeals('/meals/tacos', {
       mealPlans: [{ ...tacos, status: 'cancelled' }, otherMeal],
@@ -272,7 +287,22 @@ describe('a meal', () => {
 
     await pressButton('Plan again');
 
-    expect(await screen.findByText(/^There isn’t that much left to plan/)).toBeOnTheScreen();
+    await screen.findByText('Some of its food is no longer free');
+    await pressButton('Plan a new meal');
+    expect(screen).toHavePathname('/meals/new');
+  });
+
+  test('asks what happened to its thawing food when it is cancelled', async () => {
+    const { readSynchronizedRecords } = await renderMeals('/meals/tacos', {
+      mealPlans: [{ ...tacos, taken_out_at: TUESDAY_MORNING }],
+    });
+
+    await pressButton('More actions');
+    await pressButton('Cancel meal');
+    await pressButton('Thrown away');
+
+    await screen.findByText('Tacos is cancelled');
+    expect(await readSynchronizedRecords('items')).toMatchObject([{ quantity: 1 }]);
   });
 
   test('is deleted after a confirmation', async () => {

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useWriteGuard } from '@/components/household/hooks/useWriteGuard';
 import { REMOVAL_LABELS, type RemovalReason } from '@/components/inventory/amountLabels';
@@ -28,7 +29,11 @@ export function useItemActions() {
 
   return useMemo(() => {
     function requireWriteAccess<Target>(action: (target: Target) => Promise<boolean>) {
-      return async (target: Target) => checkWriteAccess() && action(target);
+      return async (target: Target) => {
+        // The search field's keyboard would cover the toast and its Undo.
+        Keyboard.dismiss();
+        return checkWriteAccess() && action(target);
+      };
     }
 
     async function removeChosenAmount(entry: InventoryEntry, reason: RemovalReason) {

@@ -1,7 +1,7 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 
+import { useBackButton } from '@/components/ui/hooks/useBackButton';
 import type { InventoryEntry } from '@/lib/domain/inventoryEntries';
 
 export type ItemSelection = ReturnType<typeof useItemSelection>;
@@ -25,16 +25,11 @@ export function useItemSelection(allEntries: readonly InventoryEntry[]) {
   }, []);
   const endSelection = useCallback(() => setSelectedIds(null), []);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isActive) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        endSelection();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isActive, endSelection]),
-  );
+  useBackButton(endSelection, isActive);
+  useEffect(() => {
+    // The search field's keyboard would cover the selection's action bar.
+    if (isActive) Keyboard.dismiss();
+  }, [isActive]);
 
   return useMemo(
     () => ({

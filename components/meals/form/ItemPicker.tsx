@@ -1,13 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ItemPickerRow } from '@/components/meals/form/ItemPickerRow';
 import { BottomActionBar } from '@/components/ui/BottomActionBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedRow } from '@/components/ui/GroupedRow';
-import { NO_SCROLL_ANCHOR } from '@/components/ui/listProps';
+import { useBackButton } from '@/components/ui/hooks/useBackButton';
+import { LIST_PROPS } from '@/components/ui/listProps';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { StackHeader } from '@/components/ui/StackHeader';
@@ -39,13 +40,7 @@ export function ItemPicker({
     [entries, deferredQuery],
   );
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackButton(onClose);
 
   const emptyState =
     entries.length === 0 ? (
@@ -84,7 +79,7 @@ export function ItemPicker({
         keyExtractor={(entry) => entry.item.id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        {...LIST_PROPS}
         contentContainerStyle={styles.list}
         ListEmptyComponent={emptyState}
         renderItem={({ item: entry, index }) => (

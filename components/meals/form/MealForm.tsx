@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 
+import { useSubmitOnce } from '@/components/household/hooks/useSubmitOnce';
 import { ItemPicker } from '@/components/meals/form/ItemPicker';
 import { LeadTimeField } from '@/components/meals/form/LeadTimeField';
 import { MealLineField } from '@/components/meals/form/MealLineField';
@@ -59,10 +60,13 @@ export function MealForm({
   });
   const { fields: lines, append, remove } = useFieldArray({ control, name: 'lines' });
   const leaveWithoutAsking = useDiscardGuard(formState.isDirty);
+  const submitOnce = useSubmitOnce(handleSubmit);
 
-  const submitForm = handleSubmit(async (values) => {
-    if (await saveMeal(createCommand(values))) leaveWithoutAsking();
-  });
+  async function saveAndLeave(values: MealFormOutput) {
+    const isSaved = await saveMeal(createCommand(values));
+    if (isSaved) leaveWithoutAsking();
+    return isSaved;
+  }
 
   function toggleItem(entry: InventoryEntry) {
     const index = lines.findIndex((line) => line.item_id === entry.item.id);
@@ -94,7 +98,11 @@ export function MealForm({
       header={<StackHeader title={title} leading="close" />}
       footer={
         <BottomActionBar>
-          <Button label="Save" isLoading={formState.isSubmitting} onPress={submitForm} />
+          <Button
+            label="Save"
+            isLoading={formState.isSubmitting}
+            onPress={() => submitOnce(saveAndLeave)}
+          />
         </BottomActionBar>
       }
     >

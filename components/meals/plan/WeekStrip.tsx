@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useIsCompactLayout } from '@/components/ui/hooks/useIsCompactLayout';
 import { Touchable } from '@/components/ui/Touchable';
+import { TAB_ROLE } from '@/constants/accessibility';
 import { MAX_FONT_SCALES, RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -33,7 +34,7 @@ export function WeekStrip({ days, selectedDate, onSelectDate }: WeekStripProps) 
         return (
           <Touchable
             key={date}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={hasMeal ? `${dayName}, has meals` : dayName}
             aria-selected={isSelected}
             onPress={() => onSelectDate(date)}

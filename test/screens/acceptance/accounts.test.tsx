@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/constants/accessibility';
 import { listEmailLinks } from '@/dev/authEmulator';
 import { ACCOUNT_PASSWORD, createAccount, createUniqueEmail } from '@/dev/seed/accounts';
 import { readHousehold } from '@/dev/seed/households';
@@ -42,10 +43,10 @@ test('acceptance check 2: a new household has the predefined foods and a 30-day 
   await fillField('Household name', 'Home');
   await pressButton('Create household');
 
-  await userEvent.press(await screen.findByRole('tab', { name: 'Foods' }));
+  await userEvent.press(await screen.findByRole(TAB_ROLE, { name: 'Foods' }));
   expect(await screen.findByText('Apple pie')).toBeOnTheScreen();
 
-  await userEvent.press(screen.getByRole('tab', { name: 'Inventory' }));
+  await userEvent.press(screen.getByRole(TAB_ROLE, { name: 'Inventory' }));
   await pressButton('Settings');
   expect(await screen.findByText(/30 days left/)).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/constants/accessibility';
 import { lightTheme } from '@/constants/theme';
 import { readRecords } from '@/dev/seed/households';
 import { createFormatter } from '@/lib/domain/createFormatter';
@@ -11,7 +12,7 @@ import { renderHouseholdApp } from '@/test/support/renderApp';
 const today = getLocalDate(Date.now());
 const { formatShortDate } = createFormatter('en-SE', 'SEK');
 
-const pressTab = async (name) => userEvent.press(await screen.findByRole('tab', { name }));
+const pressTab = async (name) => userEvent.press(await screen.findByRole(TAB_ROLE, { name }));
 const findBestBefore = (monthCount) =>
   screen.findByText(`by ${formatShortDate(addMonths(today, monthCount), today)}`);
 
