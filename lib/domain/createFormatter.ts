@@ -48,7 +48,8 @@ export function createFormatter(locale: string, currency: string) {
     const dateFormat =
       dateFormats.get(style) ?? new Intl.DateTimeFormat(locale, DATE_STYLES[style]);
     dateFormats.set(style, dateFormat);
-    return dateFormat.format(dayjs(date).toDate());
+    // `dateFormat` keeps the time zone of its creation. Noon has the same date in both zones.
+    return dateFormat.format(typeof date === 'string' ? dayjs(date).hour(12).toDate() : date);
   }
 
   /** Omits the decimals of a whole amount. */

@@ -32,3 +32,17 @@ test('sorts names in Swedish order', () => {
 
   expect(names).toEqual(['abborre', 'Zucchini', 'Ål', 'Ärtor', 'Öring']);
 });
+
+test('keeps a calendar date when the cached format has a time zone further west', () => {
+  const { DateTimeFormat } = Intl;
+  const constructorSpy = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation(
+      (locale, options) => new DateTimeFormat(locale, { ...options, timeZone: 'America/New_York' }),
+    );
+
+  const text = createFormatter('en-GB', 'GBP').formatDate('2027-01-15', 'dayMonth');
+
+  constructorSpy.mockRestore();
+  expect(text).toBe('15 Jan');
+});
