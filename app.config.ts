@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.rimfrost';
 
@@ -35,7 +36,7 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
       ],
     },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       'expo-background-task',
       'expo-font',
       'expo-image',
@@ -61,4 +62,10 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
   };
 }
 
-export default createAppConfig('.');
+// AsyncStorage's default of 6 MB on Android is less than a household within the limits can need.
+export default withGradleProperties(createAppConfig('.'), (config) => {
+  const key = 'AsyncStorage_db_size_in_MB';
+  config.modResults = config.modResults.filter((entry) => !('key' in entry && entry.key === key));
+  config.modResults.push({ type: 'property', key, value: '50' });
+  return config;
+});
