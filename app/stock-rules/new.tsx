@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { FoodPicker } from '@/components/foods/FoodPicker';
+import { StorageMonthsField } from '@/components/foods/StorageMonthsField';
 import { useRunCommands } from '@/components/household/hooks/useRunCommands';
 import { useSubmitOnce } from '@/components/household/hooks/useSubmitOnce';
 import { useStockRuleForm } from '@/components/stock/hooks/useStockRuleForm';
@@ -8,12 +9,15 @@ import { MinimumCard } from '@/components/stock/MinimumCard';
 import { AppText } from '@/components/ui/AppText';
 import { BottomActionBar } from '@/components/ui/BottomActionBar';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { useDiscardGuard } from '@/components/ui/hooks/useDiscardGuard';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHousehold } from '@/hooks/useHousehold';
 import { useRequestNotificationPermission } from '@/hooks/useRequestNotificationPermission';
 import { useServices } from '@/hooks/useServices';
+import { storageMonthsInputSchema } from '@/lib/domain/foods/foodFormSchema';
 import { getDefaultQuantity } from '@/lib/domain/quantity';
 import type { StockRuleFields } from '@/lib/domain/records/stockRule';
 import type { FoodReference } from '@/lib/mutations/commands';
@@ -23,6 +27,9 @@ export default function AddStockRuleScreen() {
   const { formatDecimalInput } = useFormatter();
   const [id] = useState(() => createId());
   const [food, setFood] = useState<FoodReference | null>(null);
+  const isNewFood = useHousehold((state) => food !== null && !state.data.foodTypes.has(food.id));
+  const [storageMonthsText, setStorageMonthsText] = useState('');
+  const storageMonths = storageMonthsInputSchema.safeParse(storageMonthsText);
   const form = useStockRuleForm({ min_quantity: 1, unit: 'pack' });
   const runCommands = useRunCommands();
   const requestNotificationPermission = useRequestNotificationPermission();
@@ -32,13 +39,15 @@ export default function AddStockRuleScreen() {
   function selectFood(selectedFood: FoodReference) {
     const unit = selectedFood.default_unit;
     setFood(selectedFood);
+    setStorageMonthsText(String(selectedFood.storage_months));
     form.reset({ unit, min_quantity: formatDecimalInput(getDefaultQuantity(unit)) });
   }
 
   async function saveRule(fields: StockRuleFields) {
-    if (!food) return false;
+    if (!food || !storageMonths.success) return false;
+    const savedFood = { ...food, storage_months: storageMonths.data };
     const isSaved = await runCommands(
-      [{ type: 'createStockRule', arguments: { id, food, fields } }],
+      [{ type: 'createStockRule', arguments: { id, food: savedFood, fields } }],
       {
         onRejection: (message) => form.setError('unit', { message }),
       },
@@ -59,6 +68,15 @@ export default function AddStockRuleScreen() {
       }
     >
       <FoodPicker value={food} onChange={selectFood} />
+      {isNewFood && (
+        <Card>
+          <StorageMonthsField
+            value={storageMonthsText}
+            onChange={setStorageMonthsText}
+            error={storageMonths.error?.issues[0]?.message}
+          />
+        </Card>
+      )}
       {food ? (
         <MinimumCard form={form} food={food} />
       ) : (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useRequestWithToast } from '@/components/app/hooks/useRequestWithToast';
 import { Button } from '@/components/ui/Button';
+import { useConfirm } from '@/components/ui/hooks/useConfirm';
 import { SPACING } from '@/constants/theme';
 import { useSession } from '@/hooks/useSession';
 
@@ -10,15 +11,24 @@ import { useSession } from '@/hooks/useSession';
 export function AccountLinks() {
   const session = useSession();
   const runRequest = useRequestWithToast();
+  const confirm = useConfirm();
+
+  async function signOut() {
+    // An expired sign-in leaves its queue in storage, which is not read before the profile.
+    const isConfirmed =
+      session.store.getState().status !== 'loadingProfile' ||
+      (await confirm({
+        title: 'Sign out?',
+        message: 'Any changes that haven’t synced will be lost.',
+        confirmLabel: 'Sign out anyway',
+        isDestructive: true,
+      }));
+    if (isConfirmed) await runRequest(() => session.signOut());
+  }
 
   return (
     <View style={styles.links}>
-      <Button
-        variant="text"
-        size="small"
-        label="Sign out"
-        onPress={() => runRequest(() => session.signOut())}
-      />
+      <Button variant="text" size="small" label="Sign out" onPress={signOut} />
       <Button
         variant="text"
         size="small"

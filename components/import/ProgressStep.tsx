@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { ImportProgressBanner } from '@/components/import/ImportProgressBanner';
 import { BottomActionBar } from '@/components/ui/BottomActionBar';
 import { Button } from '@/components/ui/Button';
@@ -12,8 +14,12 @@ import { useHousehold } from '@/hooks/useHousehold';
 export function ProgressStep({ itemCount }: { itemCount: number }) {
   const { formatCount } = useFormatter();
   const isPending = useImportProgress() !== null;
-  const hasRefusedRows = useHousehold((state) =>
-    state.failedEdits.some(({ mutation }) => mutation.type === 'importItems'),
+  const failedEdits = useHousehold((state) => state.failedEdits);
+  const [earlierFailureIds] = useState(
+    () => new Set(failedEdits.map(({ mutation }) => mutation.id)),
+  );
+  const hasRefusedRows = failedEdits.some(
+    ({ mutation }) => mutation.type === 'importItems' && !earlierFailureIds.has(mutation.id),
   );
   const items = formatCount(itemCount, 'item');
 

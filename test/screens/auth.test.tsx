@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { listEmailLinks } from '@/dev/authEmulator';
 import { ACCOUNT_PASSWORD, createAccount, createUniqueEmail } from '@/dev/seed/accounts';
+import { BackendError } from '@/lib/services/BackendError';
 import { createDevice } from '@/test/support/createDevice';
 import { expectAccessibleControls } from '@/test/support/expectAccessibleControls';
 import { fillField, pressButton } from '@/test/support/interactions';
@@ -146,4 +147,19 @@ describe('joining a household', () => {
 
     expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
   });
+});
+
+test('asks before signing out while the household is unreachable', async () => {
+  const { email } = await createAccount({ isConfirmed: true });
+  const device = await createDevice();
+  jest
+    .spyOn(device.getServices().backend, 'readProfile')
+    .mockRejectedValue(new BackendError('offline'));
+  await renderApp(device);
+  await submitSignIn(email, ACCOUNT_PASSWORD);
+
+  await pressButton('Sign out');
+
+  await screen.findByText('Any changes that haven’t synced will be lost.');
+  expect(device.getSession().store.getState().status).toBe('loadingProfile');
 });

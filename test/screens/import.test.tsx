@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
+import { BackHandler } from 'react-native';
 
-import { readRecords } from '@/dev/seed/households';
-import { buildFreezer, buildItem } from '@/test/support/builders';
+import { readRecords, writeRecords } from '@/dev/seed/households';
+import { buildFoodType, buildFreezer, buildItem, buildItemFields } from '@/test/support/builders';
 import { expectAccessibleControls } from '@/test/support/expectAccessibleControls';
 import { pressButton } from '@/test/support/interactions';
 import { renderHouseholdApp, restartApp } from '@/test/support/renderApp';
@@ -149,4 +150,36 @@ test('exports the inventory from Settings in read-only mode', async () => {
   await pressButton(/Export/);
 
   await waitFor(() => expect(device.fileTransfer.sharedFiles[0]?.content).toContain('Minced beef'));
+});
+
+test('returns from the preview with the hardware back button', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openFile('soup');
+  await screen.findByText('Check your list');
+
+  const [, lastBackListener] = addEventListener.mock.lastCall;
+  await act(async () => void lastBackListener());
+
+  expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
+});
+
+test('reports success although an earlier import has failed', async () => {
+  const { device, householdId } = await openFile('soup');
+  const item = {
+    id: 'earlier',
+    food: buildFoodType(),
+    fields: buildItemFields({ freezer_id: 'garage' }),
+  };
+  const garage = buildFreezer({ id: 'garage', name: 'Garage' });
+  await writeRecords(householdId, { freezers: [garage] });
+  await device.synchronize();
+  device.setConnected(false);
+  await device.runCommands([{ type: 'importItems', arguments: { items: [item], row_count: 1 } }]);
+  await writeRecords(householdId, { freezers: [{ ...garage, is_deleted: true }] });
+  device.setConnected(true);
+  await screen.findByRole('button', { name: 'Review' });
+
+  await confirmImport('Import 1 item');
+
+  expect(await screen.findByText('1 item imported')).toBeOnTheScreen();
 });

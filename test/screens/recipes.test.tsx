@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
+import { BackendError } from '@/lib/services/BackendError';
 import { buildItem, buildMealLine, buildMealPlan } from '@/test/support/builders';
 import { expectAccessibleControls } from '@/test/support/expectAccessibleControls';
 import { pressButton } from '@/test/support/interactions';
@@ -51,6 +52,17 @@ describe('suggestions', () => {
     await pressButton('Retry');
 
     expect(await screen.findByText('Mild chicken curry')).toBeOnTheScreen();
+  });
+
+  test('report a server error as a failure while the device is online', async () => {
+    const { device } = await renderRecipes('/meals/monday');
+    jest
+      .spyOn(device.getServices().backend, 'callFunction')
+      .mockRejectedValueOnce(new BackendError('offline'));
+
+    await pressButton(/Recipe ideas/);
+
+    expect(await screen.findByText('The recipes couldn’t be loaded.')).toBeOnTheScreen();
   });
 
   test('load when the connection returns', async () => {

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { ACCOUNT_PASSWORD, callFunctionAs } from '@/dev/seed/accounts';
 import { readHousehold, updateHousehold } from '@/dev/seed/households';
@@ -127,3 +128,13 @@ test.each([
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   },
 );
+
+test('rereads the membership on pull-to-refresh', async () => {
+  const { device } = await renderSettings();
+  await screen.findByText('Members');
+  const readProfile = jest.spyOn(device.getServices().backend, 'readProfile');
+
+  await act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
+
+  expect(readProfile).toHaveBeenCalled();
+});

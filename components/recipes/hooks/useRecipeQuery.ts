@@ -4,6 +4,7 @@ import { useHouseholdClient } from '@/hooks/useHousehold';
 import { useRequest } from '@/hooks/useRequest';
 import { useServices } from '@/hooks/useServices';
 import { getRecipeClient, type RecipeClient } from '@/lib/recipes/getRecipeClient';
+import type { BackendErrorReason } from '@/lib/services/BackendError';
 
 export type RecipeQuery<Data> =
   { status: 'loading' | 'offline' | 'failed' } | { status: 'loaded'; data: Data };
@@ -14,7 +15,7 @@ export function useRecipeQuery<Data>(
   loadData: (client: RecipeClient) => Promise<Data>,
 ): { query: RecipeQuery<Data>; retry: () => void } {
   const { backend } = useServices();
-  const { store } = useHouseholdClient();
+  const { store, synchronize } = useHouseholdClient();
   const runRequest = useRequest();
   const [result, setResult] = useState<{ queryKey: string; query: RecipeQuery<Data> } | null>(null);
   const query = result?.queryKey === queryKey ? result.query : ({ status: 'loading' } as const);
@@ -27,15 +28,22 @@ export function useRecipeQuery<Data>(
       if (isCurrent) setResult({ queryKey, query: settledQuery });
     }
 
+    async function settleFailure(reason: BackendErrorReason) {
+      // A server error also has the reason `offline`; a sync shows whether the device is.
+      if (reason === 'offline') await synchronize();
+      const isOffline = reason === 'offline' && store.getState().isOffline;
+      settleQuery({ status: isOffline ? 'offline' : 'failed' });
+    }
+
     const request = startLoading();
     void runRequest(
       async () => settleQuery({ status: 'loaded', data: await request }),
-      (_, reason) => settleQuery({ status: reason === 'offline' ? 'offline' : 'failed' }),
+      (_, reason) => void settleFailure(reason),
     );
     return () => {
       isCurrent = false;
     };
-  }, [query.status, queryKey, runRequest]);
+  }, [query.status, queryKey, runRequest, store, synchronize]);
 
   useEffect(() => {
     if (query.status !== 'offline') return;

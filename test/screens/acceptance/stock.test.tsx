@@ -37,6 +37,21 @@ test('gives every control a role and a label', async () => {
   expectAccessibleControls();
 });
 
+test('creates a new food with the storage time entered in the form', async () => {
+  const { device } = await renderShortfall('/stock-rules/new');
+  await fillField('Search foods or type your own', 'Kroppkakor XL');
+  await pressButton(/^Add .Kroppkakor XL/);
+
+  await fillField('Months it keeps', '6');
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect([...device.getHouseholdState().data.foodTypes.values()]).toContainEqual(
+      expect.objectContaining({ name: 'Kroppkakor XL', storage_months: 6 }),
+    ),
+  );
+});
+
 test('refuses a second minimum for the same food and unit', async () => {
   await renderShortfall('/stock-rules/new');
 
