@@ -10,7 +10,7 @@ import { useRefreshControl } from '@/components/household/hooks/useRefreshContro
 import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingAddButton';
-import { NO_SCROLL_ANCHOR } from '@/components/ui/listProps';
+import { LIST_PROPS } from '@/components/ui/listProps';
 import { SearchField } from '@/components/ui/SearchField';
 import { SPACING } from '@/constants/theme';
 import { filterFoodTypes, type FoodFilter } from '@/lib/domain/foods/filterFoodTypes';
@@ -77,7 +77,7 @@ export function FoodList() {
         />
       }
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      {...LIST_PROPS}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import { useRefreshControl } from '@/components/household/hooks/useRefreshControl';
 import { GroupedRow } from '@/components/ui/GroupedRow';
-import { NO_SCROLL_ANCHOR } from '@/components/ui/listProps';
+import { LIST_PROPS } from '@/components/ui/listProps';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SPACING } from '@/constants/theme';
 
@@ -63,7 +63,7 @@ export function SectionedList<Row>({
         )
       }
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      {...LIST_PROPS}
       contentContainerStyle={{ paddingHorizontal: SPACING.gutter, paddingBottom }}
     />
   );

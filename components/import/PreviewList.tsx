@@ -7,7 +7,7 @@ import { PreviewSkippedRow } from '@/components/import/PreviewSkippedRow';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { GroupedRow } from '@/components/ui/GroupedRow';
-import { NO_SCROLL_ANCHOR } from '@/components/ui/listProps';
+import { LIST_PROPS } from '@/components/ui/listProps';
 import { SPACING, type Tone } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import { isRowSelected } from '@/lib/transfer/createImportPlan';
@@ -50,7 +50,7 @@ export function PreviewList({ rows, selectionByLine, onSelect, header }: Preview
       extraData={selectionByLine}
       keyExtractor={(row) => String(row.lineNumber)}
       getItemType={(row) => row.status}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      {...LIST_PROPS}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>

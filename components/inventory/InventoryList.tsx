@@ -11,7 +11,7 @@ import { useItemActions } from '@/components/inventory/hooks/useItemActions';
 import type { ItemSelection } from '@/components/inventory/hooks/useItemSelection';
 import { ItemRow } from '@/components/inventory/ItemRow';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingAddButton';
-import { NO_SCROLL_ANCHOR } from '@/components/ui/listProps';
+import { LIST_PROPS } from '@/components/ui/listProps';
 import { SPACING } from '@/constants/theme';
 import { useRecords } from '@/hooks/useHousehold';
 import { usePreference } from '@/hooks/usePreference';
@@ -101,7 +101,7 @@ export function InventoryList({ view, selection, header, emptyState }: Inventory
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      {...LIST_PROPS}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
