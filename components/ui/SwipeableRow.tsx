@@ -1,9 +1,11 @@
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
-import { View, type AccessibilityProps } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
 import type { LabeledAction } from '@/components/ui/Button';
+import { useSwipeToReveal } from '@/components/ui/hooks/useSwipeToReveal';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { MAX_FONT_SCALES, type Tone } from '@/constants/theme';
@@ -31,65 +33,50 @@ export function SwipeableRow({
 }: SwipeableRowProps) {
   const styles = useStyles();
   const { tones } = useTheme();
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  // The buttons mount only during a swipe, which keeps a scrolling list cheap.
-  const [isSwiped, setIsSwiped] = useState(false);
-  const [renderedKey, setRenderedKey] = useState(recyclingKey);
-  if (renderedKey !== recyclingKey) {
-    setRenderedKey(recyclingKey);
-    setIsSwiped(false);
-  }
+  const width = actions.length * ACTION_WIDTH;
+  const { gesture, contentStyle, isRevealed, closeRow } = useSwipeToReveal({
+    width,
+    isEnabled,
+    resetKey: recyclingKey,
+  });
 
-  // Swipeable rebuilds its gesture whenever one of these callbacks changes.
-  const handleSwipeStart = useCallback(() => setIsSwiped(true), []);
-  const handleClose = useCallback(() => setIsSwiped(false), []);
-
-  useEffect(() => {
-    const swipeable = swipeableRef.current;
-    if (isSwiped) return () => swipeable?.reset();
-  }, [isSwiped]);
-
-  function renderActions() {
+  function renderAction({ label, icon, tone, onPress }: SwipeAction) {
     return (
-      <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
-        {isSwiped &&
-          actions.map(({ label, icon, tone, onPress }) => (
-            <Touchable
-              key={label}
-              aria-label={label}
-              onPress={() => {
-                swipeableRef.current?.close();
-                onPress();
-              }}
-              style={[styles.action, { backgroundColor: tones[tone].fill }]}
-            >
-              <Icon name={icon} tone={tone} />
-              <AppText
-                variant="smallStrong"
-                tone={tone}
-                align="center"
-                maxFontSizeMultiplier={MAX_FONT_SCALES.tab}
-              >
-                {label}
-              </AppText>
-            </Touchable>
-          ))}
-      </View>
+      <Touchable
+        key={label}
+        aria-label={label}
+        onPress={() => {
+          closeRow();
+          onPress();
+        }}
+        style={[styles.action, { backgroundColor: tones[tone].fill }]}
+      >
+        <Icon name={icon} tone={tone} />
+        <AppText
+          variant="smallStrong"
+          tone={tone}
+          align="center"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.tab}
+        >
+          {label}
+        </AppText>
+      </Touchable>
     );
   }
 
+  // The buttons mount only during a swipe, which keeps a scrolling list cheap.
   return (
-    <Swipeable
-      ref={swipeableRef}
-      enabled={isEnabled}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={handleSwipeStart}
-      onSwipeableClose={handleClose}
-      renderRightActions={renderActions}
-      childrenContainerStyle={styles.content}
-    >
-      {children(isEnabled ? createAccessibilityProps(actions) : {})}
-    </Swipeable>
+    <View>
+      {isRevealed && <View style={[styles.actions, { width }]}>{actions.map(renderAction)}</View>}
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View style={[styles.content, contentStyle]}>
+          {children(isEnabled ? createAccessibilityProps(actions) : {})}
+          {isRevealed && (
+            <Pressable accessible={false} onPress={closeRow} style={StyleSheet.absoluteFill} />
+          )}
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
@@ -103,6 +90,6 @@ function createAccessibilityProps(actions: readonly SwipeAction[]): Accessibilit
 
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { backgroundColor: colors.surface },
-  actions: { flexDirection: 'row' },
+  actions: { position: 'absolute', top: 0, right: 0, bottom: 0, flexDirection: 'row' },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
 }));
