@@ -1,4 +1,5 @@
 import { Tabs } from 'expo-router';
+import { memo } from 'react';
 
 import { createTabIcon, TabBar } from '@/components/ui/TabBar';
 import { useStockLevels } from '@/hooks/useStockLevels';
@@ -16,7 +17,10 @@ const FOODS_OPTIONS = { title: 'Foods', tabBarIcon: createTabIcon('book', 'book-
 
 export default function TabsLayout() {
   const belowCount = useStockLevels().filter((level) => level.shortfall > 0).length;
+  return <TabNavigator belowCount={belowCount} />;
+}
 
+const TabNavigator = memo(function TabNavigator({ belowCount }: { belowCount: number }) {
   return (
     <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="index" options={INVENTORY_OPTIONS} />
@@ -28,4 +32,4 @@ export default function TabsLayout() {
       <Tabs.Screen name="foods" options={FOODS_OPTIONS} />
     </Tabs>
   );
-}
+});
