@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
 import { ArtworkTile } from '@/components/ui/ArtworkTile';
 import { Badge } from '@/components/ui/Badge';
@@ -8,7 +10,7 @@ import type { StockLevel } from '@/lib/domain/evaluateStockRules';
 import { isCountableUnit } from '@/lib/domain/quantity';
 import { describeStockLevel } from '@/lib/domain/stock/stockText';
 
-export function StockRuleRow({ level }: { level: StockLevel }) {
+export const StockRuleRow = memo(function StockRuleRow({ level }: { level: StockLevel }) {
   const { rule, foodType, totalQuantity, shortfall } = level;
   const formatter = useFormatter();
   const openForm = useOpenForm();
@@ -38,6 +40,6 @@ export function StockRuleRow({ level }: { level: StockLevel }) {
       />
     </ListRow>
   );
-}
+});
 
 const PROGRESS_STYLE = { marginVertical: 6 };

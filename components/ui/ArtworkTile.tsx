@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Artwork } from '@/components/ui/Artwork';
@@ -28,7 +29,12 @@ type ArtworkTileProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function ArtworkTile({ artworkId, category = 'other', size = 44, style }: ArtworkTileProps) {
+export const ArtworkTile = memo(function ArtworkTile({
+  artworkId,
+  category = 'other',
+  size = 44,
+  style,
+}: ArtworkTileProps) {
   return (
     <Tile tint={CATEGORY_TINTS[category]} size={size} style={style}>
       <Artwork
@@ -37,4 +43,4 @@ export function ArtworkTile({ artworkId, category = 'other', size = 44, style }:
       />
     </Tile>
   );
-}
+});

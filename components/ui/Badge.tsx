@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -6,7 +7,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 type BadgeProps = { label: string; tone?: Tone; style?: StyleProp<ViewStyle> };
 
-export function Badge({ label, tone = 'neutral', style }: BadgeProps) {
+export const Badge = memo(function Badge({ label, tone = 'neutral', style }: BadgeProps) {
   const { tones } = useTheme();
 
   return (
@@ -16,7 +17,7 @@ export function Badge({ label, tone = 'neutral', style }: BadgeProps) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
 import { ExpiringItemSuggestion } from '@/components/meals/plan/ExpiringItemSuggestion';
 import { MealCard } from '@/components/meals/plan/MealCard';
@@ -8,7 +10,7 @@ import { useToday } from '@/hooks/useTime';
 import type { AgendaDay } from '@/lib/domain/meals/agenda';
 import { formatInlineDay } from '@/lib/domain/meals/mealText';
 
-export function DaySection({ date, mealPlans, suggestion }: AgendaDay) {
+export const DaySection = memo(function DaySection({ date, mealPlans, suggestion }: AgendaDay) {
   const formatter = useFormatter();
   const today = useToday();
   const openForm = useOpenForm();
@@ -35,4 +37,4 @@ export function DaySection({ date, mealPlans, suggestion }: AgendaDay) {
       {suggestion && <ExpiringItemSuggestion entry={suggestion} date={date} />}
     </Section>
   );
-}
+});
