@@ -6,6 +6,7 @@ import { useRefreshControl } from '@/components/household/hooks/useRefreshContro
 import { useRunCommands } from '@/components/household/hooks/useRunCommands';
 import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
 import { HouseholdLoadingState } from '@/components/household/HouseholdLoadingState';
+import { AppText } from '@/components/ui/AppText';
 import { BottomActionBar } from '@/components/ui/BottomActionBar';
 import { Button } from '@/components/ui/Button';
 import { useToast } from '@/components/ui/hooks/useToast';
@@ -71,6 +72,11 @@ export default function FreezersScreen() {
         </RowGroup>
       ) : (
         <HouseholdLoadingState />
+      )}
+      {isLoaded && isOwner && (
+        <AppText variant="caption" tone="secondary" align="center">
+          Tap a freezer to rename it or change its compartments.
+        </AppText>
       )}
     </ScrollScreen>
   );

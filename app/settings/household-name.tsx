@@ -9,7 +9,7 @@ export default function HouseholdNameScreen() {
 
   return (
     <NameForm
-      title="Rename household"
+      title="Household"
       label="Household name"
       initialName={householdName}
       nameSchema={householdNameSchema}

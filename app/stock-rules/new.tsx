@@ -6,10 +6,10 @@ import { useRunCommands } from '@/components/household/hooks/useRunCommands';
 import { useSubmitOnce } from '@/components/household/hooks/useSubmitOnce';
 import { useStockRuleForm } from '@/components/stock/hooks/useStockRuleForm';
 import { MinimumCard } from '@/components/stock/MinimumCard';
-import { AppText } from '@/components/ui/AppText';
 import { BottomActionBar } from '@/components/ui/BottomActionBar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { useDiscardGuard } from '@/components/ui/hooks/useDiscardGuard';
 import { StackHeader } from '@/components/ui/StackHeader';
@@ -80,9 +80,11 @@ export default function AddStockRuleScreen() {
       {food ? (
         <MinimumCard form={form} food={food} />
       ) : (
-        <AppText tone="secondary" align="center">
-          Choose a food that you always want in the freezer.
-        </AppText>
+        <EmptyState
+          artworkId="basket"
+          title="Which food?"
+          message="Choose one that you always want in the freezer."
+        />
       )}
     </FormScreen>
   );

@@ -1,5 +1,5 @@
 import { readRecords, writeRecords } from '@/dev/seed/households';
-import { pressButton } from '@/test/browser/support/interactions';
+import { closePaywall, pressButton } from '@/test/browser/support/interactions';
 import type { Scenario } from '@/test/browser/support/Scenario';
 import { buildFoodType, buildItem } from '@/test/support/builders';
 
@@ -29,7 +29,7 @@ export const scenarios: Scenario[] = [
     seed: seedChangedFoods,
     steps: (page) => pressButton(page, 'Reset to defaults'),
   },
-  { name: 'read-only', variant: 'readOnly', path: '/foods' },
+  { name: 'read-only', variant: 'readOnly', path: '/foods', steps: closePaywall },
   { name: 'add', path: '/food-types/new' },
   {
     name: 'edit',

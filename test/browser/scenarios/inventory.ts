@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { pressButton, waitForText } from '@/test/browser/support/interactions';
+import { closePaywall, pressButton, waitForText } from '@/test/browser/support/interactions';
 import type { Scenario } from '@/test/browser/support/Scenario';
 
 const searchFor = (page: Page, query: string) =>
@@ -39,10 +39,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'list-read-only',
     variant: 'readOnly',
-    async steps(page) {
-      await pressButton(page, 'Close');
-      await waitForText(page, 'Subscribe to edit');
-    },
+    steps: closePaywall,
   },
   {
     name: 'list-offline',

@@ -23,7 +23,7 @@ function removeStoredKeys(page: Page, keyPart: string) {
   }, keyPart);
 }
 
-function interruptFirstPull(outcome: Outcome) {
+function createFirstPullStep(outcome: Outcome) {
   return async (page: Page) => {
     await removeStoredKeys(page, '/copy/');
     await reloadWithBlockedRequests(page, '/documents', outcome);
@@ -32,13 +32,13 @@ function interruptFirstPull(outcome: Outcome) {
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'inventory', steps: interruptFirstPull('stalled') },
-  { name: 'meal plan', path: '/plan', steps: interruptFirstPull('stalled') },
-  { name: 'stock watch', path: '/stock', steps: interruptFirstPull('stalled') },
-  { name: 'foods', path: '/foods', steps: interruptFirstPull('stalled') },
-  { name: 'add item', path: '/items/new', steps: interruptFirstPull('stalled') },
-  { name: 'inventory failed', steps: interruptFirstPull('failed') },
-  { name: 'meal plan failed', path: '/plan', steps: interruptFirstPull('failed') },
+  { name: 'inventory', steps: createFirstPullStep('stalled') },
+  { name: 'meal plan', path: '/plan', steps: createFirstPullStep('stalled') },
+  { name: 'stock watch', path: '/stock', steps: createFirstPullStep('stalled') },
+  { name: 'foods', path: '/foods', steps: createFirstPullStep('stalled') },
+  { name: 'add item', path: '/items/new', steps: createFirstPullStep('stalled') },
+  { name: 'inventory failed', steps: createFirstPullStep('failed') },
+  { name: 'meal plan failed', path: '/plan', steps: createFirstPullStep('failed') },
   {
     name: 'profile failed',
     steps: async (page) => {

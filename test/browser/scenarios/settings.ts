@@ -1,14 +1,15 @@
 import type { Page } from 'playwright-core';
 
 import { readRecords, writeRecords } from '@/dev/seed/households';
+import { closePaywall } from '@/test/browser/support/interactions';
 import { disconnectPage } from '@/test/browser/support/previewPage';
 import type { Scenario } from '@/test/browser/support/Scenario';
 
-function clickButton(name: string) {
+function createButtonStep(name: string) {
   return (page: Page) => page.getByRole('button', { name }).first().click();
 }
 
-function scrollToText(text: string) {
+function createScrollStep(text: string) {
   return (page: Page) => page.getByText(text, { exact: true }).scrollIntoViewIfNeeded();
 }
 
@@ -20,13 +21,13 @@ const FAILING_COMMAND = {
 
 export const scenarios: Scenario[] = [
   { name: 'top', path: '/settings' },
-  { name: 'middle', path: '/settings', steps: scrollToText('Notifications') },
-  { name: 'bottom', path: '/settings', steps: scrollToText('Delete account') },
+  { name: 'middle', path: '/settings', steps: createScrollStep('Notifications') },
+  { name: 'bottom', path: '/settings', steps: createScrollStep('Delete account') },
   { name: 'member', variant: 'member', path: '/settings' },
   { name: 'long names', variant: 'longNames', path: '/settings' },
-  { name: 'read-only', variant: 'readOnly', path: '/settings' },
-  { name: 'currency', path: '/settings', steps: clickButton('Currency') },
-  { name: 'leave', path: '/settings', steps: clickButton('Leave household') },
+  { name: 'read-only', variant: 'readOnly', path: '/settings', steps: closePaywall },
+  { name: 'currency', path: '/settings', steps: createButtonStep('Currency') },
+  { name: 'leave', path: '/settings', steps: createButtonStep('Leave household') },
   { name: 'display name', path: '/settings/display-name' },
   { name: 'household name', path: '/settings/household-name' },
   { name: 'credits', path: '/settings/credits' },
@@ -34,7 +35,7 @@ export const scenarios: Scenario[] = [
   { name: 'freezers as member', variant: 'member', path: '/freezers' },
   { name: 'freezer', path: '/freezers/chest' },
   { name: 'freezer long names', variant: 'longNames', path: '/freezers/chest' },
-  { name: 'freezer not empty', path: '/freezers/chest', steps: clickButton('Delete freezer') },
+  { name: 'freezer not empty', path: '/freezers/chest', steps: createButtonStep('Delete freezer') },
   { name: 'freezer missing', path: '/freezers/deleted' },
   { name: 'add freezer', path: '/freezers/name' },
   { name: 'add compartment', path: '/freezers/compartment?freezerId=chest' },

@@ -1,3 +1,4 @@
+import { closePaywall } from '@/test/browser/support/interactions';
 import type { Scenario } from '@/test/browser/support/Scenario';
 
 export const scenarios: Scenario[] = [
@@ -7,7 +8,7 @@ export const scenarios: Scenario[] = [
   { name: 'nothing to buy', variant: 'empty', path: '/stock?view=shopping' },
   { name: 'long names', variant: 'longNames', path: '/stock' },
   { name: 'shopping offline', variant: 'offline', path: '/stock?view=shopping' },
-  { name: 'read-only', variant: 'readOnly', path: '/stock' },
+  { name: 'read-only', variant: 'readOnly', path: '/stock', steps: closePaywall },
   { name: 'add minimum', path: '/stock-rules/new' },
   {
     name: 'add minimum with food',

@@ -7,3 +7,9 @@ export function pressButton(page: Page, name: string | RegExp): Promise<void> {
 export function waitForText(page: Page, text: string | RegExp): Promise<void> {
   return page.getByText(text).first().waitFor();
 }
+
+/** The paywall opens by itself when the app starts in read-only mode. */
+export async function closePaywall(page: Page): Promise<void> {
+  await pressButton(page, 'Close');
+  await waitForText(page, 'Subscribe to edit');
+}
