@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { HouseholdContext, useRequiredContext } from '@/hooks/contexts';
 import type { Preferences, PreferencesStore } from '@/lib/preferences/createPreferencesStore';
@@ -8,5 +9,8 @@ export function usePreferencesStore(): PreferencesStore {
 }
 
 export function usePreference<Name extends keyof Preferences>(name: Name): Preferences[Name] {
-  return useStore(usePreferencesStore(), (state) => state.preferences[name]);
+  return useStore(
+    usePreferencesStore(),
+    useShallow((state) => state.preferences[name]),
+  );
 }

@@ -1,13 +1,11 @@
 import { useDeferredValue, useMemo } from 'react';
 
-import { useRecords } from '@/hooks/useHousehold';
+import { useHousehold } from '@/hooks/useHousehold';
 import { evaluateStockRules, type StockLevel } from '@/lib/domain/evaluateStockRules';
 
+/** The result is deferred, so that the screen on which an item is edited paints first. */
 export function useStockLevels(): StockLevel[] {
-  // Items are edited on other screens, which should paint the edit first.
-  const items = useDeferredValue(useRecords('items'));
-  const foodTypes = useRecords('foodTypes');
-  const stockRules = useRecords('stockRules');
+  const { items, foodTypes, stockRules } = useDeferredValue(useHousehold((state) => state.data));
   return useMemo(
     () => evaluateStockRules({ items, foodTypes, stockRules }),
     [items, foodTypes, stockRules],

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HouseholdLoadingState } from '@/components/household/HouseholdLoadingState';
@@ -17,15 +17,20 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useHousehold, useRecords } from '@/hooks/useHousehold';
 import { useInventoryEntries } from '@/hooks/useInventoryEntries';
 import { useToday } from '@/hooks/useTime';
+import type { InventoryEntry } from '@/lib/domain/inventoryEntries';
 import { createAgenda, listOverdueMeals } from '@/lib/domain/meals/agenda';
 import { formatWeekRange, getWeekNumber } from '@/lib/domain/meals/weeks';
 
 export default function MealPlanScreen() {
+  // Items are edited on other screens, which should paint the edit first.
+  const entries = useDeferredValue(useInventoryEntries());
+  return <MealPlan entries={entries} />;
+}
+
+const MealPlan = memo(function MealPlan({ entries }: { entries: InventoryEntry[] }) {
   const formatter = useFormatter();
   const today = useToday();
   const isLoaded = useHousehold((state) => state.isLoaded);
-  // Items are edited on other screens, which should paint the edit first.
-  const entries = useDeferredValue(useInventoryEntries());
   const mealPlansById = useRecords('mealPlans');
   const { weekStart, isCurrentWeek, selection, selectedDate, selectDate, shiftWeek } =
     useSelectedWeek();
@@ -75,7 +80,7 @@ export default function MealPlanScreen() {
       )}
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   thisWeekButton: { alignSelf: 'center', borderRadius: RADII.full },

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 
 import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
 import { LoadingScreen } from '@/components/household/LoadingScreen';
@@ -11,13 +11,24 @@ import { Screen } from '@/components/ui/Screen';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHousehold } from '@/hooks/useHousehold';
 import { useStockLevels } from '@/hooks/useStockLevels';
+import type { StockLevel } from '@/lib/domain/evaluateStockRules';
+
+interface StockWatchProps {
+  isLoaded: boolean;
+  unsortedLevels: StockLevel[];
+}
 
 export default function StockScreen() {
+  // Deferred like the levels, which would otherwise be shown empty for a frame after loading.
+  const isLoaded = useDeferredValue(useHousehold((state) => state.isLoaded));
+  const levels = useStockLevels();
+  return <StockWatch isLoaded={isLoaded} unsortedLevels={levels} />;
+}
+
+const StockWatch = memo(function StockWatch({ isLoaded, unsortedLevels }: StockWatchProps) {
   const view = useLocalSearchParams().view === 'shopping' ? 'shopping' : 'minimums';
-  const isLoaded = useHousehold((state) => state.isLoaded);
   const { compareNames } = useFormatter();
   const openForm = useOpenForm();
-  const unsortedLevels = useStockLevels();
   const levels = useMemo(
     () =>
       [...unsortedLevels].sort((left, right) =>
@@ -48,4 +59,4 @@ export default function StockScreen() {
       )}
     </Screen>
   );
-}
+});
