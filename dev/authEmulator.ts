@@ -1,7 +1,7 @@
 import { getEmulatorEnvironment } from '@/dev/emulatorEnvironment';
 import { PROJECT_ID } from '@/dev/emulatorSettings';
 
-export interface EmailLink {
+interface EmailLink {
   email: string;
   requestType: 'VERIFY_EMAIL' | 'PASSWORD_RESET';
   oobLink: string;

@@ -7,7 +7,7 @@ import { LIST_PROPS } from '@/components/ui/listProps';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SPACING } from '@/constants/theme';
 
-export interface ListSection<Row> {
+interface ListSection<Row> {
   key: string;
   /** Called when the header is drawn, so that a long list formats only the titles in view. */
   getTitle: () => string;

@@ -3,7 +3,7 @@ import type { ImportPlan } from '@/lib/transfer/createImportPlan';
 
 const MAX_LISTED_NAME_COUNT = 6;
 
-export interface Addition {
+interface Addition {
   /** For example "2 new foods". */
   title: string;
   /** For example "Kalops, Gumbo". */

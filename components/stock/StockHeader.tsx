@@ -10,7 +10,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import type { StockLevel } from '@/lib/domain/evaluateStockRules';
 import { formatShoppingList } from '@/lib/domain/stock/stockText';
 
-export type StockView = 'minimums' | 'shopping';
+type StockView = 'minimums' | 'shopping';
 
 interface StockHeaderProps {
   view: StockView;

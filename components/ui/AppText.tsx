@@ -5,7 +5,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 export type TextTone = Tone | 'default' | 'secondary' | 'onPrimary';
 
-export type AppTextProps = TextProps & {
+type AppTextProps = TextProps & {
   variant?: keyof typeof TYPOGRAPHY;
   tone?: TextTone;
   align?: 'center' | 'right';

@@ -8,7 +8,7 @@ import {
 
 import { SIZES } from '@/constants/theme';
 
-export type TouchableProps = Omit<PressableProps, 'style'> & {
+type TouchableProps = Omit<PressableProps, 'style'> & {
   style?: StyleProp<ViewStyle>;
   pressedStyle?: StyleProp<ViewStyle>;
 };

@@ -7,7 +7,7 @@ import {
 import { createDemoRecords, type DemoSize } from '@/dev/seed/createDemoRecords';
 import { addMember, readRecords, seedRecords } from '@/dev/seed/households';
 
-export interface DemoHousehold {
+interface DemoHousehold {
   householdId: string;
   owner: Account;
   member: Account;

@@ -23,7 +23,7 @@ export interface StoredPurchase {
 export type RateLimitedAction = 'failed_joins' | 'subscription_checks' | 'crash_reports';
 
 /** `rateLimits/{uid}`: the times of each action's recent attempts. */
-export type RateLimitRecord = Partial<Record<RateLimitedAction, number[]>>;
+type RateLimitRecord = Partial<Record<RateLimitedAction, number[]>>;
 
 interface ServerCollections {
   users: UserProfile;

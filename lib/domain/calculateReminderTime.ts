@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import type { MealSlot } from '@/lib/domain/records/mealPlan';
 
-export const MEAL_SLOT_HOURS: Record<MealSlot, number> = { breakfast: 8, lunch: 12, dinner: 18 };
+const MEAL_SLOT_HOURS: Record<MealSlot, number> = { breakfast: 8, lunch: 12, dinner: 18 };
 
 /** `leadHours` is elapsed time, so the wall-clock hour shifts across a daylight saving change. */
 export function calculateReminderTime(date: string, slot: MealSlot, leadHours: number): Date {

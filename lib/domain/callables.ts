@@ -18,7 +18,7 @@ export const inviteCodeSchema = z
   .pipe(z.string().length(INVITE_CODE_LENGTH, `The code has ${INVITE_CODE_LENGTH} characters.`));
 
 /** `token` is the App Store transaction id or the Google Play purchase token. */
-export const purchaseProofSchema = z.object({
+const purchaseProofSchema = z.object({
   store: z.enum(['app_store', 'google_play']),
   token: z.string().min(1).max(4096),
 });

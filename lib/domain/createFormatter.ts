@@ -29,7 +29,7 @@ const DATE_STYLES = {
   monthYear: { month: 'long', year: 'numeric' },
   time: { hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 export function getUnitLabel(unit: Unit, quantity: number): string {
   return UNIT_LABELS[unit][quantity === 1 ? 'one' : 'other'];

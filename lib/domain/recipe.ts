@@ -6,7 +6,7 @@ const MAX_IDENTIFIER_LENGTH = 100;
 
 const identifierSchema = z.string().min(1).max(MAX_IDENTIFIER_LENGTH);
 
-export const recipeIngredientSchema = z.object({
+const recipeIngredientSchema = z.object({
   name: z.string().min(1),
   /** Null for an ingredient that is added to taste. */
   quantity: z.number().positive().nullable(),
@@ -28,20 +28,20 @@ export const recipeSchema = z.object({
   image_uri: z.string().startsWith('data:image/webp;base64,'),
 });
 
-export const plannedFoodSchema = z.object({
+const plannedFoodSchema = z.object({
   /** Null for a custom food type. */
   key: identifierSchema.nullable(),
   name: z.string().min(1).max(MAX_NAME_LENGTH),
 });
 
-export const recipeMatchSchema = z.object({
+const recipeMatchSchema = z.object({
   /** The planned food's `name`, as it was sent. */
   food_name: z.string(),
   /** A sentence for the user, set when the planned food replaces another ingredient. */
   substitute_note: z.string().nullable(),
 });
 
-export const recipeSuggestionSchema = z.object({
+const recipeSuggestionSchema = z.object({
   recipe: recipeSchema,
   matches: z.array(recipeMatchSchema).min(1),
 });

@@ -9,7 +9,7 @@ import { type Functions, getFunctions } from 'firebase/functions';
 
 import { FUNCTIONS_REGION } from '@/lib/domain/callables';
 
-export interface FirebaseSettings {
+interface FirebaseSettings {
   options: FirebaseOptions;
   authPersistence: Persistence;
   /** Part of the key under which Auth stores the sign-in. */

@@ -8,7 +8,7 @@ import { itemFieldsSchema, itemLocationSchema, unitPriceSchema } from '@/lib/dom
 import { calculateUnitPrice, type PriceInput } from '@/lib/itemForm/priceInput';
 import type { FoodReference, NewItem } from '@/lib/mutations/commands';
 
-export interface ItemFormConstraints {
+interface ItemFormConstraints {
   latestFrozenOn: string;
   /** The item's unit while a planned meal uses the item, otherwise null. */
   lockedUnit: Unit | null;

@@ -34,7 +34,7 @@ const prefillSchema = z.object({
 });
 type Prefill = z.infer<typeof prefillSchema>;
 
-export interface NewItemContext {
+interface NewItemContext {
   data: HouseholdData;
   lastLocation: ItemLocation | null;
   frozenOn: string;

@@ -1,7 +1,7 @@
 import { parseDecimal } from '@/lib/domain/parseDecimal';
 import type { Unit } from '@/lib/domain/records/fields';
 
-export type PriceMode = 'unit' | 'total';
+type PriceMode = 'unit' | 'total';
 
 export interface PriceInput {
   mode: PriceMode;

@@ -12,7 +12,7 @@ export type RecordContent<Name extends CollectionName> = Omit<
   Exclude<keyof RecordMetadata, 'id'>
 >;
 
-export interface MutationContext {
+interface MutationContext {
   mutationId: string;
   editedAt: number;
   userId: string;

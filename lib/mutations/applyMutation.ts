@@ -15,7 +15,7 @@ import * as stockRules from '@/lib/mutations/reducers/stockRules';
 import { undoItemEvents } from '@/lib/mutations/reducers/undoItemEvents';
 import { type Rejection, RejectionError } from '@/lib/mutations/rejections';
 
-export type MutationResult =
+type MutationResult =
   | {
       status: 'applied';
       /** Empty when the mutation changes no record. */

@@ -7,7 +7,7 @@ import { householdFieldsSchema } from '@/lib/domain/records/household';
 import { itemFieldsSchema, itemLocationSchema } from '@/lib/domain/records/item';
 import { mealPlanFieldsSchema } from '@/lib/domain/records/mealPlan';
 import { stockRuleFieldsSchema } from '@/lib/domain/records/stockRule';
-import { rejectionSchema } from '@/lib/mutations/rejections';
+import type { Rejection } from '@/lib/mutations/rejections';
 
 /** Each entry writes up to 3 documents, and a commit stays under 100. */
 export const MAX_BATCH_SIZE = 30;
@@ -174,8 +174,10 @@ export const mutationSchema = commandSchema.and(
 export type Mutation = z.infer<typeof mutationSchema>;
 
 /** After a conflict, `mutation` holds only the fields that lost, so that Retry writes only those. */
-export const failedEditSchema = z.object({ mutation: mutationSchema, rejection: rejectionSchema });
-export type FailedEdit = z.infer<typeof failedEditSchema>;
+export interface FailedEdit {
+  mutation: Mutation;
+  rejection: Rejection;
+}
 
 const OWNER_COMMAND_TYPES: readonly CommandType[] = [
   'createFreezer',

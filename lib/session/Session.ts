@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { HouseholdClient } from '@/lib/sync/HouseholdClient';
 
-export interface SessionUser {
+interface SessionUser {
   id: string;
   email: string;
 }

@@ -3,7 +3,7 @@ import type { HouseholdBackend, MutationReceipt } from '@/lib/services/Backend';
 
 const CONCURRENT_READ_COUNT = 25;
 
-export interface CommittedMutation {
+interface CommittedMutation {
   mutation: Mutation;
   receipt: MutationReceipt;
 }

@@ -12,10 +12,10 @@ import { SegmentedStorage } from '@/lib/sync/storage/SegmentedStorage';
 import { getCopyPrefix, getQueuePrefix } from '@/lib/sync/storage/storageKeys';
 import { replayMutations, reuseUnchangedData } from '@/lib/sync/view';
 
-export type ReplicaServices = Pick<Services, 'storage' | 'clock' | 'crashReporter'>;
+type ReplicaServices = Pick<Services, 'storage' | 'clock' | 'crashReporter'>;
 
 /** A queued mutation that the server has committed. */
-export interface Acknowledgement {
+interface Acknowledgement {
   mutationId: string;
   /** The part of the mutation that lost a conflict. */
   failedEdit: FailedEdit | null;

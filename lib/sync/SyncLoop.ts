@@ -3,7 +3,7 @@ import { type BackendErrorReason, getErrorReason } from '@/lib/services/BackendE
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
-export interface SyncSteps {
+interface SyncSteps {
   /** Does one unit of work. Resolves with false when there was none. */
   runStep(): Promise<boolean>;
   /** `isRepeated` is true when the attempt before this one failed for the same reason. */

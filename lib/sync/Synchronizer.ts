@@ -18,7 +18,7 @@ import { ReceiptTracker } from '@/lib/sync/ReceiptTracker';
 import { listUpdates } from '@/lib/sync/records';
 import type { Replica } from '@/lib/sync/Replica';
 
-export interface SynchronizerOptions {
+interface SynchronizerOptions {
   services: Pick<Services, 'backend' | 'clock' | 'crashReporter'>;
   backend: HouseholdBackend;
   replica: Replica;

@@ -1,4 +1,4 @@
-export type SerialExecutor = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type SerialExecutor = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Runs tasks one at a time, in the order of submission. A task must not wait for a later one. */
 export function createSerialExecutor(): SerialExecutor {

@@ -1,6 +1,6 @@
 import type { Command } from '@/lib/mutations/commands';
 
-export interface ImportProgress {
+interface ImportProgress {
   syncedRowCount: number;
   totalRowCount: number;
 }

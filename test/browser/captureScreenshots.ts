@@ -2,9 +2,10 @@ import { readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { exportPreview } from '@/scripts/lib/exportBundle';
 import { ROOT_DIRECTORY } from '@/scripts/lib/paths';
-import { startPreview } from '@/scripts/lib/preview';
 import { registerCleanup, runScript } from '@/scripts/lib/runScript';
+import { servePreview } from '@/scripts/lib/servePreview';
 import { startEmulators } from '@/scripts/lib/startEmulators';
 import {
   createScenarioRunner,
@@ -64,7 +65,8 @@ runScript(async () => {
     // Apart from the ports of `npm run dev` and `npm test`.
     process.env.PORT_OFFSET ??= '20';
     await startEmulators();
-    await startPreview();
+    // Pages load several times faster from a production export than from Metro.
+    await servePreview(await exportPreview());
   }
 
   const runScenario = createScenarioRunner(browser, settings);

@@ -18,8 +18,6 @@ interface FilterValues {
 
 const NO_FILTERS: FilterValues = { searchText: '', status: null, category: null };
 
-export type InventoryFilters = ReturnType<typeof useInventoryFilters>;
-
 /** Applies the route's `filter=expiring` across all freezers, once for each navigation. */
 function useExpiringLink(setValues: (values: FilterValues) => void): void {
   const { filter } = useLocalSearchParams();

@@ -6,7 +6,7 @@ import { useServices } from '@/hooks/useServices';
 import { getRecipeClient, type RecipeClient } from '@/lib/recipes/getRecipeClient';
 import type { BackendErrorReason } from '@/lib/services/BackendError';
 
-export type RecipeQuery<Data> =
+type RecipeQuery<Data> =
   { status: 'loading' | 'offline' | 'failed' } | { status: 'loaded'; data: Data };
 
 /** Calls `loadData` again when `queryKey` changes, on `retry`, and when the connection returns. */

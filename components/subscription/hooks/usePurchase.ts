@@ -7,7 +7,7 @@ import { useServices } from '@/hooks/useServices';
 import type { PurchaseProof } from '@/lib/domain/callables';
 import { getErrorReason } from '@/lib/services/BackendError';
 
-export type PurchaseAction = 'subscribe' | 'restore';
+type PurchaseAction = 'subscribe' | 'restore';
 
 const STORE_FAILURE_MESSAGE = 'The store couldn’t finish that. Try again in a moment.';
 const NOTHING_TO_RESTORE_MESSAGE = 'This store account has no Rimfrost subscription to restore.';

@@ -3,7 +3,7 @@ import { createContext, useContext, type ReactNode } from 'react';
 /** Renders a sheet that calls `resolve` with its result, or with null when it is dismissed. */
 export type RenderDialog<Result> = (resolve: (result: Result | null) => void) => ReactNode;
 
-export type OpenDialog = <Result>(renderDialog: RenderDialog<Result>) => Promise<Result | null>;
+type OpenDialog = <Result>(renderDialog: RenderDialog<Result>) => Promise<Result | null>;
 
 export const OpenDialogContext = createContext<OpenDialog | null>(null);
 

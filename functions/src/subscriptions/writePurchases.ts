@@ -9,7 +9,7 @@ import {
 import { getEntitlement } from '@/lib/domain/getEntitlement';
 
 /** The new content of each purchase by document id. Null deletes the purchase. */
-export type PurchaseChanges = ReadonlyMap<string, StoredPurchase | null>;
+type PurchaseChanges = ReadonlyMap<string, StoredPurchase | null>;
 
 async function calculateSubscriptionFields(
   transaction: Transaction,

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import type { ItemEvent } from '@/lib/domain/records/itemEvent';
 
-export interface EventDay {
+interface EventDay {
   startsAt: number;
   events: ItemEvent[];
 }

@@ -12,14 +12,14 @@ export interface MonthSummary {
   discardedValue: number;
 }
 
-export interface WastedFood {
+interface WastedFood {
   foodTypeId: string;
   name: string;
   discardCount: number;
   discardedValue: number;
 }
 
-export interface HistorySummary {
+interface HistorySummary {
   /** The oldest first, ending with the current month. */
   months: MonthSummary[];
   wastedFoods: WastedFood[];

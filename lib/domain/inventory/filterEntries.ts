@@ -3,7 +3,7 @@ import type { InventoryEntry } from '@/lib/domain/inventoryEntries';
 import type { FoodCategory } from '@/lib/domain/records/foodType';
 import { createSearchMatcher, createSearchText } from '@/lib/domain/search';
 
-export interface EntryFilter {
+interface EntryFilter {
   query: string;
   category: FoodCategory | null;
 }

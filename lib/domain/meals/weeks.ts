@@ -11,7 +11,7 @@ export function getWeekStart(date: string, firstWeekday: number): string {
   return addDays(date, -((dayjs(date).day() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK));
 }
 
-export function getWeekEnd(weekStart: string): string {
+function getWeekEnd(weekStart: string): string {
   return addDays(weekStart, DAYS_PER_WEEK - 1);
 }
 

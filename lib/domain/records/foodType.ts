@@ -17,7 +17,7 @@ export const FOOD_CATEGORIES = [
   'desserts',
   'other',
 ] as const;
-export const foodCategorySchema = z.enum(FOOD_CATEGORIES);
+const foodCategorySchema = z.enum(FOOD_CATEGORIES);
 export type FoodCategory = z.infer<typeof foodCategorySchema>;
 
 /** The storage time that a food created from free text starts with. */

@@ -47,7 +47,6 @@ export const mealPlanFieldsSchema = z.object({
   recipe_id: idSchema.nullable(),
   recipe_title: createTextSchema(LIMITS.mealTitleLength).nullable(),
 });
-export type MealPlanFields = z.infer<typeof mealPlanFieldsSchema>;
 
 export const mealPlanSchema = recordMetadataSchema.extend({
   ...mealPlanFieldsSchema.shape,

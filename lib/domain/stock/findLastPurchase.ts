@@ -2,7 +2,7 @@ import type { HouseholdData } from '@/lib/domain/records/householdData';
 import type { ItemFields } from '@/lib/domain/records/item';
 import type { StockRule } from '@/lib/domain/records/stockRule';
 
-export type LastPurchase = Pick<ItemFields, 'freezer_id' | 'compartment_id' | 'unit_price'>;
+type LastPurchase = Pick<ItemFields, 'freezer_id' | 'compartment_id' | 'unit_price'>;
 
 /** Returns where the rule's food was last put, and its latest price in the rule's unit. */
 export function findLastPurchase(

@@ -13,7 +13,7 @@ const indexSchema = z.object({ segmentIds: segmentIdsSchema });
 const entrySchema = z.object({ mutation: mutationSchema, rejection: rejectionSchema.nullable() });
 type QueueEntry = z.infer<typeof entrySchema>;
 
-export interface QueueChange {
+interface QueueChange {
   /** The ids of pending mutations or failed edits. */
   removedIds?: readonly string[];
   addedMutations?: readonly Mutation[];

@@ -8,7 +8,7 @@ const INDEX_NAME = 'index';
 
 export const segmentIdsSchema = z.array(z.int());
 
-export interface SegmentedWrite {
+interface SegmentedWrite {
   index: unknown;
   /** Every segment that `index` refers to. The others are removed. */
   segmentIds: number[];

@@ -4,7 +4,7 @@ import { z } from 'zod';
  * Objects of one shape, stored by column. A column lists each distinct value once, which keeps a
  * shard small without the cost of decompressing it in JavaScript at start-up.
  */
-export interface RecordTable {
+interface RecordTable {
   rowCount: number;
   columns: Record<string, Column>;
 }

@@ -2,7 +2,7 @@ import { NUMBER_SOURCE } from '@/lib/transfer/cells/parseNumber';
 import { findUnit } from '@/lib/transfer/cells/units';
 
 /** The parts of a cell such as "2 x 500 g". */
-export interface AmountParts {
+interface AmountParts {
   multiplier: number;
   numberText: string;
   /** Empty when the cell is only a number. */

@@ -2,7 +2,7 @@ import { MONTH_SOURCE } from '@/lib/transfer/cells/parseDate';
 import { NUMBER_SOURCE } from '@/lib/transfer/cells/parseNumber';
 import { UNIT_SOURCE } from '@/lib/transfer/cells/units';
 
-export interface FreeTextParts {
+interface FreeTextParts {
   name: string;
   amount?: string;
   date?: string;

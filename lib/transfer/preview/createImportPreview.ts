@@ -28,7 +28,7 @@ export interface ImportSettings {
   freezerChoices: ReadonlyMap<string, string | null>;
 }
 
-export interface ImportContext {
+interface ImportContext {
   data: HouseholdData;
   isOwner: boolean;
   today: string;

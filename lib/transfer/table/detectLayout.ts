@@ -3,7 +3,7 @@ import { isCompleteDate } from '@/lib/transfer/cells/parseDate';
 import { mapHeaders } from '@/lib/transfer/table/headers';
 import { splitDelimitedRows, splitListRows, type TableRow } from '@/lib/transfer/table/splitRows';
 
-export interface TableLayout {
+interface TableLayout {
   /** Null for a list with one food on each line. */
   delimiter: string | null;
   /** The index of the header among the non-empty rows. */

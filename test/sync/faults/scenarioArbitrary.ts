@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { MILLISECONDS_PER_HOUR } from '@/lib/domain/dates';
 import { GENERATED_COMMAND_TYPES } from '@/test/sync/faults/createRandomCommand';
 
-export const DEVICE_COUNT = 3;
+const DEVICE_COUNT = 3;
 
 const FREQUENT_COMMAND_TYPES = [
   'editItem',

@@ -1,7 +1,7 @@
 import { BackendError } from '@/lib/services/BackendError';
 
 /** Decides what happens to a request. `send` delivers it to the server. */
-export type Interceptor = (send: () => Promise<unknown>, methodName: string) => Promise<unknown>;
+type Interceptor = (send: () => Promise<unknown>, methodName: string) => Promise<unknown>;
 
 const LOCAL_METHOD_NAMES = ['getCurrentUser', 'onUserChange', 'signOut'];
 
