@@ -116,12 +116,12 @@ export const ItemRow = memo(function ItemRow({
         actions={listSwipeActions(entry, actions, status === 'expired')}
         isEnabled={!isSelecting}
       >
-        {(accessibilityProps) => (
+        {(pressableProps) => (
           <ListRow
-            {...accessibilityProps}
             {...modeProps}
             // Set in both modes: without it, releasing the long press would count as a press.
             onLongPress={() => onSelect([entry], true)}
+            {...pressableProps}
             aria-label={accessibilityLabel}
             title={name}
             subtitle={details.join(' · ')}

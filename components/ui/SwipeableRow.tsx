@@ -19,11 +19,15 @@ type SwipeableRowProps = {
   recyclingKey: string;
   actions: readonly SwipeAction[];
   isEnabled?: boolean;
-  /** Spread the props on the row's pressable, so that screen readers offer the same actions. */
-  children: (accessibilityProps: AccessibilityProps) => ReactNode;
+  /** Spread the props last on the row's pressable. They give screen readers the same actions. */
+  children: (
+    pressableProps: AccessibilityProps & Partial<typeof NO_OP_PRESS_HANDLERS>,
+  ) => ReactNode;
 };
 
 const ACTION_WIDTH = 80;
+/** A swipe starts on the row's pressable, and its release must not count as a press. */
+const NO_OP_PRESS_HANDLERS = { onPress: () => {}, onLongPress: () => {} };
 
 export function SwipeableRow({
   recyclingKey,
@@ -70,7 +74,10 @@ export function SwipeableRow({
       {isRevealed && <View style={[styles.actions, { width }]}>{actions.map(renderAction)}</View>}
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View style={[styles.content, contentStyle]}>
-          {children(isEnabled ? createAccessibilityProps(actions) : {})}
+          {children({
+            ...(isEnabled && createAccessibilityProps(actions)),
+            ...(isRevealed && NO_OP_PRESS_HANDLERS),
+          })}
           {isRevealed && (
             <Pressable accessible={false} onPress={closeRow} style={StyleSheet.absoluteFill} />
           )}

@@ -4,6 +4,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { renderRouter } from 'expo-router/testing-library';
 import { useState, type ComponentType } from 'react';
 import { BackHandler } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { Button } from '@/components/ui/Button';
 import { DatePickerSheet } from '@/components/ui/DatePickerSheet';
@@ -229,6 +230,52 @@ test('a swipe action is also an accessibility action', () => {
   });
 
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+describe('a row that is swiped open', () => {
+  async function renderSwipedRow(onPress = () => {}) {
+    function SelectableRow() {
+      const [isEnabled, setIsEnabled] = useState(true);
+      return (
+        <>
+          <Button label="Select" onPress={() => setIsEnabled(false)} />
+          <SwipeableRow
+            recyclingKey="cod"
+            actions={[{ label: 'Delete', icon: 'trash', tone: 'expired', onPress: () => {} }]}
+            isEnabled={isEnabled}
+          >
+            {(pressableProps) => <ListRow title="Cod" onPress={onPress} {...pressableProps} />}
+          </SwipeableRow>
+        </>
+      );
+    }
+    renderModal(SelectableRow);
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('swipe-to-reveal'), [
+        { velocityX: -2000 },
+        { velocityX: -2000 },
+        { velocityX: -2000 },
+      ]),
+    );
+    await screen.findByRole('button', { name: 'Delete' });
+  }
+
+  test('ignores a press', async () => {
+    const onPress = jest.fn();
+    await renderSwipedRow(onPress);
+
+    await pressButton('Cod');
+
+    expect(onPress).not.toHaveBeenCalled();
+  });
+
+  test('closes when swiping is disabled', async () => {
+    await renderSwipedRow();
+
+    await pressButton('Select');
+
+    expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+  });
 });
 
 test('the tab bar opens the pressed tab', async () => {

@@ -8,7 +8,7 @@ const resolveReactNativeModule = require(reactNativeResolverPath);
 const NODE_BUILD_PATTERN = /^(firebase\/|@firebase\/(?!auth$)|uuid$|jose$)/;
 
 // As in Metro, this package resolves to its source, in which Babel can find the worklets.
-const SOURCE_BUILD_PATTERN = /^react-native-gesture-handler(\/ReanimatedSwipeable)?$/;
+const SOURCE_BUILD_PATTERN = /^react-native-gesture-handler(\/jest-utils)?$/;
 
 module.exports = (request, options) => {
   if (NODE_BUILD_PATTERN.test(request)) {

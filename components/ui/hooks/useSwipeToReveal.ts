@@ -9,7 +9,7 @@ interface SwipeOptions {
   /** The width that a swipe to the left reveals. */
   width: number;
   isEnabled: boolean;
-  /** The row closes at once when this changes. */
+  /** The row closes at once when this changes, or when `isEnabled` becomes false. */
   resetKey: string;
 }
 
@@ -27,6 +27,7 @@ export function useSwipeToReveal({ width, isEnabled, resetKey }: SwipeOptions) {
     setRenderedKey(resetKey);
     setIsRevealed(false);
   }
+  if (isRevealed && !isEnabled) setIsRevealed(false);
 
   useEffect(() => {
     if (isRevealed) return () => offset.set(0);
@@ -47,6 +48,7 @@ export function useSwipeToReveal({ width, isEnabled, resetKey }: SwipeOptions) {
   const gesture = useMemo(
     () =>
       Gesture.Pan()
+        .withTestId('swipe-to-reveal')
         .enabled(isEnabled)
         .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
         .onStart(() => scheduleOnRN(setIsRevealed, true))
