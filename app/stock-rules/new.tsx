@@ -14,9 +14,10 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { useDiscardGuard } from '@/components/ui/hooks/useDiscardGuard';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useHousehold } from '@/hooks/useHousehold';
+import { useHousehold, useRecords } from '@/hooks/useHousehold';
 import { useRequestNotificationPermission } from '@/hooks/useRequestNotificationPermission';
 import { useServices } from '@/hooks/useServices';
+import { chooseMinimumUnit } from '@/lib/domain/evaluateStockRules';
 import { storageMonthsInputSchema } from '@/lib/domain/foods/foodFormSchema';
 import { getDefaultQuantity } from '@/lib/domain/quantity';
 import type { StockRuleFields } from '@/lib/domain/records/stockRule';
@@ -25,6 +26,7 @@ import type { FoodReference } from '@/lib/mutations/commands';
 export default function AddStockRuleScreen() {
   const { createId } = useServices();
   const { formatDecimalInput } = useFormatter();
+  const items = useRecords('items');
   const [id] = useState(() => createId());
   const [food, setFood] = useState<FoodReference | null>(null);
   const isNewFood = useHousehold((state) => food !== null && !state.data.foodTypes.has(food.id));
@@ -37,7 +39,7 @@ export default function AddStockRuleScreen() {
   const leaveWithoutAsking = useDiscardGuard(food !== null);
 
   function selectFood(selectedFood: FoodReference) {
-    const unit = selectedFood.default_unit;
+    const unit = chooseMinimumUnit(selectedFood, items.values());
     setFood(selectedFood);
     setStorageMonthsText(String(selectedFood.storage_months));
     form.reset({ unit, min_quantity: formatDecimalInput(getDefaultQuantity(unit)) });

@@ -26,6 +26,17 @@ export function calculateStockTotals(items: Iterable<Item>): Map<string, Map<Uni
   return totals;
 }
 
+/** Prefers a unit that is in stock, since items in other units do not count towards a minimum. */
+export function chooseMinimumUnit(
+  foodType: Pick<FoodType, 'id' | 'default_unit'>,
+  items: Iterable<Item>,
+): Unit {
+  const totalsByUnit = calculateStockTotals(items).get(foodType.id);
+  if (totalsByUnit?.has(foodType.default_unit)) return foodType.default_unit;
+  const [stockedUnit] = totalsByUnit?.keys() ?? [];
+  return stockedUnit ?? foodType.default_unit;
+}
+
 export function evaluateStockRules({
   items,
   foodTypes,

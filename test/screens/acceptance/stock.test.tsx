@@ -52,6 +52,17 @@ test('creates a new food with the storage time entered in the form', async () =>
   );
 });
 
+test('starts a minimum in the unit that is in stock', async () => {
+  await renderHouseholdApp({
+    records: { items: [buildItem({ quantity: 2, unit: 'kg' })] },
+    initialUrl: '/stock-rules/new',
+  });
+
+  await pressButton('Minced beef');
+
+  expect(screen.getByRole('radio', { name: 'kg' })).toBeChecked();
+});
+
 test('refuses a second minimum for the same food and unit', async () => {
   await renderShortfall('/stock-rules/new');
 
