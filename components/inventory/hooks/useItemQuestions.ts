@@ -16,7 +16,7 @@ import {
   type Removal,
 } from '@/lib/domain/inventory/mealUsage';
 import type { InventoryEntry } from '@/lib/domain/inventoryEntries';
-import { formatMealTime } from '@/lib/domain/meals/mealText';
+import { formatMealPurpose, formatMealTime } from '@/lib/domain/meals/mealText';
 import type { MealPlan } from '@/lib/domain/records/mealPlan';
 
 const MAX_LISTED_MEAL_COUNT = 4;
@@ -57,7 +57,7 @@ export function useItemQuestions() {
 
         const mealOptions = uses.map(({ mealPlan, line }): ChoiceOption<MealPlan> => ({
           value: mealPlan,
-          label: `Yes, for ${getMealTitle(mealPlan)}`,
+          label: `Yes, ${formatMealPurpose(mealPlan)}`,
           subtitle: `${formatMealTime(mealPlan, today, formatter)} · ${formatter.formatQuantity(line.quantity, line.unit)}`,
           icon: 'calendar-outline',
         }));

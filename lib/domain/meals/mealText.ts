@@ -1,7 +1,7 @@
 import type { Formatter } from '@/lib/domain/createFormatter';
 import { countDaysBetween, getLocalDate } from '@/lib/domain/dates';
 import { formatNameList } from '@/lib/domain/formatNameList';
-import { getMealTitle, MEAL_SLOT_LABELS } from '@/lib/domain/getMealTitle';
+import { MEAL_SLOT_LABELS } from '@/lib/domain/getMealTitle';
 import { formatLocation } from '@/lib/domain/locations';
 import type { HouseholdData } from '@/lib/domain/records/householdData';
 import type { Item } from '@/lib/domain/records/item';
@@ -84,9 +84,14 @@ export function formatFreeQuantity(item: Item, freeQuantity: number, formatter: 
     : stockText;
 }
 
+/** Returns "for Tacos", or "for dinner" where the meal's title would only repeat its food. */
+export function formatMealPurpose({ title, recipe_title, slot }: MealPlan): string {
+  return `for ${title ?? recipe_title ?? MEAL_SLOT_LABELS[slot].toLowerCase()}`;
+}
+
 /** Names the meal's other foods, because the first take-out cancels the whole meal's reminder. */
 export function formatThawingMessage(mealPlan: MealPlan, takenOutItemId: string): string {
-  const message = `Thawing for ${getMealTitle(mealPlan)}`;
+  const message = `Thawing ${formatMealPurpose(mealPlan)}`;
   const otherLines = mealPlan.lines.filter((line) => line.item_id !== takenOutItemId);
   if (mealPlan.taken_out_at !== null || otherLines.length === 0) return message;
   return `${message}. Also take out ${formatNameList(otherLines.map((line) => line.food_name))}`;

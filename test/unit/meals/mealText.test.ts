@@ -53,3 +53,9 @@ test.each([
 
   expect(formatThawingMessage(mealPlan, 'beef')).toBe(expected);
 });
+
+test('names the slot in the take-out message of a meal without a title', () => {
+  const mealPlan = buildMealPlan({ title: null, slot: 'dinner', lines: [buildMealLine()] });
+
+  expect(formatThawingMessage(mealPlan, 'beef')).toBe('Thawing for dinner');
+});
