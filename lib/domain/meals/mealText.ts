@@ -1,7 +1,7 @@
 import type { Formatter } from '@/lib/domain/createFormatter';
 import { countDaysBetween, getLocalDate } from '@/lib/domain/dates';
 import { formatNameList } from '@/lib/domain/formatNameList';
-import { MEAL_SLOT_LABELS } from '@/lib/domain/getMealTitle';
+import { getMealTitle, MEAL_SLOT_LABELS } from '@/lib/domain/getMealTitle';
 import { formatLocation } from '@/lib/domain/locations';
 import type { HouseholdData } from '@/lib/domain/records/householdData';
 import type { Item } from '@/lib/domain/records/item';
