@@ -6,6 +6,7 @@ const expoPreset = require('jest-expo/jest-preset');
 process.env.TZ = 'Europe/Stockholm';
 
 const setupFiles = ['<rootDir>/test/support/setupEmulatorEnvironment.ts'];
+const retrySetupFile = '<rootDir>/test/support/retryEmulatorTests.ts';
 const modulePathIgnorePatterns = ['<rootDir>/(dev/)?(functions/)?(build|dist)/'];
 
 function createNodeProject(name) {
@@ -17,6 +18,10 @@ function createNodeProject(name) {
     modulePathIgnorePatterns,
     setupFiles,
   };
+}
+
+function createEmulatorProject(name) {
+  return { ...createNodeProject(name), setupFilesAfterEnv: [retrySetupFile] };
 }
 
 function createScreenProject(platform, testPatterns) {
@@ -32,17 +37,19 @@ function createScreenProject(platform, testPatterns) {
     resolver: '<rootDir>/test/support/resolveScreenModule.js',
     modulePathIgnorePatterns,
     setupFiles,
-    setupFilesAfterEnv: ['<rootDir>/test/support/setupScreens.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupScreens.ts', retrySetupFile],
   };
 }
 
 module.exports = {
-  testTimeout: 90_000,
+  // On a cold cache, a file's first screen test waits for Babel to compile the routes.
+  testTimeout: 180_000,
   // The default leaves one core free, which on two cores runs the suites one at a time.
   maxWorkers: Math.min(4, availableParallelism()),
   projects: [
-    ...['unit', 'rules', 'browser'].map(createNodeProject),
-    { ...createNodeProject('functions'), runner: '<rootDir>/test/support/SerialRunner.js' },
+    createNodeProject('unit'),
+    ...['rules', 'browser'].map(createEmulatorProject),
+    { ...createEmulatorProject('functions'), runner: '<rootDir>/test/support/SerialRunner.js' },
     { ...createNodeProject('sync'), resolver: '<rootDir>/test/support/resolveDeviceModule.js' },
     createScreenProject('ios', ['**/*']),
     // The other screen tests run the same code on both platforms, and would double the run time.

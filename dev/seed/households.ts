@@ -33,15 +33,19 @@ export function setTrialAge(householdId: string, dayCount: number): Promise<void
   return updateHousehold(householdId, { trial_started_at: trialStartedAt });
 }
 
-/** Writes what `joinHousehold` would. Concurrent calls of it time out on the emulator's locks. */
-export async function addMember(householdId: string, { id, email }: Account): Promise<void> {
+/** Writes the profile that `joinHousehold` would. */
+export async function addMember(
+  householdId: string,
+  { id, email }: Account,
+  role: UserProfile['role'] = 'member',
+): Promise<void> {
   const profile: UserProfile = {
     id,
     email,
     email_confirmed: true,
     display_name: email.slice(0, email.indexOf('@')),
     household_id: householdId,
-    role: 'member',
+    role,
     joined_at: Date.now(),
     created_at: Date.now(),
   };

@@ -1,25 +1,52 @@
-import {
-  callFunctionAs,
-  createAccount,
-  createUniqueEmail,
-  type Account,
-} from '@/dev/seed/accounts';
-import { addMember, seedRecords, setTrialAge } from '@/dev/seed/households';
+import { randomUUID } from 'node:crypto';
+
+import { getAdminFirestore } from '@/dev/adminApp';
+import { createAccount, createUniqueEmail, type Account } from '@/dev/seed/accounts';
+import { addMember, writeRecords } from '@/dev/seed/households';
+import { createInitialRecords } from '@/functions/src/households/createInitialRecords';
+import { MILLISECONDS_PER_DAY } from '@/lib/domain/dates';
 import type { RecordChanges } from '@/lib/domain/records/householdData';
 import { buildFreezer } from '@/test/support/builders';
 
 export interface TestHouseholdOptions {
-  /** Written over the predefined foods. `freezers` defaults to the one that `buildItem` uses. */
+  /** `foodTypes` are written over the sample foods. `freezers` defaults to that of `buildItem`. */
   records?: RecordChanges;
   trialAgeDays?: number;
 }
 
-/** Creates a confirmed owner, "anna", and the household "Home" through its callable. */
-export async function createTestHousehold({ records, trialAgeDays }: TestHouseholdOptions = {}) {
+// Writing and pulling every predefined food would take most of each test's time.
+const SAMPLE_FOOD_KEYS = `apple-pie bacon blueberries bread chicken-breast chicken-curry
+  chicken-thighs green-peas ice-cream lasagne leftovers meatballs minced-beef minced-elk
+  minced-turkey prawns salmon-fillet soup`.split(/\s+/);
+
+const SAMPLE_FOOD_TYPES = createInitialRecords('owner', 1000).foodTypes.filter(({ key }) =>
+  SAMPLE_FOOD_KEYS.includes(key),
+);
+
+/** Creates a confirmed owner, "anna", and the household "Home" with some predefined foods. */
+export async function createTestHousehold({
+  records = {},
+  trialAgeDays = 0,
+}: TestHouseholdOptions = {}) {
   const owner = await createAccount();
-  const { householdId } = await callFunctionAs(owner, 'createHousehold', { name: 'Home' });
-  await seedRecords(householdId, { freezers: [buildFreezer()], ...records });
-  if (trialAgeDays !== undefined) await setTrialAge(householdId, trialAgeDays);
+  const householdId = randomUUID();
+  const reference = getAdminFirestore().collection('households').doc(householdId);
+  await reference.set({
+    id: householdId,
+    name: 'Home',
+    currency: 'SEK',
+    invite_code: householdId.slice(0, 8).toUpperCase(),
+    trial_started_at: Date.now() - trialAgeDays * MILLISECONDS_PER_DAY,
+    subscription_status: 'trial',
+    subscription_expires_at: null,
+  });
+  await reference.collection('sync').doc('state').set({ version: 1 });
+  await addMember(householdId, owner, 'owner');
+  await writeRecords(householdId, {
+    freezers: [buildFreezer()],
+    ...records,
+    foodTypes: [...SAMPLE_FOOD_TYPES, ...(records.foodTypes ?? [])],
+  });
   return { householdId, owner };
 }
 

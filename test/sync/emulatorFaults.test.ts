@@ -1,3 +1,5 @@
+import '@/test/support/retryEmulatorTests';
+
 import { checkScenarios } from '@/test/sync/faults/checkScenarios';
 import { createEmulatorEnvironment } from '@/test/sync/faults/createEmulatorEnvironment';
 

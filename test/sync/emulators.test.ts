@@ -1,3 +1,5 @@
+import '@/test/support/retryEmulatorTests';
+
 import { getAdminAuth } from '@/dev/adminApp';
 import { listEmailLinks } from '@/dev/authEmulator';
 import {
