@@ -1,7 +1,7 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { getCollection, getReference } from '@/functions/src/database';
+import { getReference, queryHouseholdPurchases } from '@/functions/src/database';
 import { requireHouseholdId } from '@/functions/src/households/membership';
 import { requireConfirmedCaller } from '@/functions/src/requests/authentication';
 import { defineCallable } from '@/functions/src/requests/defineCallable';
@@ -24,7 +24,7 @@ export const setTrialAge = defineCallable(SCHEMAS, async ({ ageDays, clearSubscr
     trial_started_at: Math.round(Date.now() - ageDays * MILLISECONDS_PER_DAY),
   });
 
-  const purchases = await getCollection('purchases').where('household_id', '==', householdId).get();
+  const purchases = await queryHouseholdPurchases(householdId);
   const deletions = new Map(clearSubscription ? purchases.docs.map(({ id }) => [id, null]) : []);
   await getFirestore().runTransaction((transaction) =>
     writePurchases(transaction, [householdId], deletions),

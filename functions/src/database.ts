@@ -49,3 +49,7 @@ export function getReference<Name extends keyof ServerCollections>(
   // doc() reads a slash as a path separator, and some ids come from callable input.
   return getCollection(name).doc(id.replaceAll('/', '%2F'));
 }
+
+export function queryHouseholdPurchases(householdId: string) {
+  return getCollection('purchases').where('household_id', '==', householdId).get();
+}

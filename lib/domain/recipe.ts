@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-const MAX_FOOD_TYPE_COUNT = 20;
-const MAX_NAME_LENGTH = 60;
+import { LIMITS } from '@/constants/limits';
+
 const MAX_IDENTIFIER_LENGTH = 100;
 
 const identifierSchema = z.string().min(1).max(MAX_IDENTIFIER_LENGTH);
@@ -17,7 +17,7 @@ const recipeIngredientSchema = z.object({
 
 export const recipeSchema = z.object({
   id: identifierSchema,
-  title: z.string().min(1).max(MAX_NAME_LENGTH),
+  title: z.string().min(1).max(LIMITS.mealTitleLength),
   serving_count: z.number().int().positive(),
   duration_minutes: z.number().int().positive(),
   /** The predefined foods that the recipe is suggested for, main ingredient first. */
@@ -31,7 +31,7 @@ export const recipeSchema = z.object({
 const plannedFoodSchema = z.object({
   /** Null for a custom food type. */
   key: identifierSchema.nullable(),
-  name: z.string().min(1).max(MAX_NAME_LENGTH),
+  name: z.string().min(1).max(LIMITS.foodNameLength),
 });
 
 const recipeMatchSchema = z.object({
@@ -47,7 +47,7 @@ const recipeSuggestionSchema = z.object({
 });
 
 export const getRecipesInputSchema = z.object({
-  foodTypes: z.array(plannedFoodSchema).min(1).max(MAX_FOOD_TYPE_COUNT),
+  foodTypes: z.array(plannedFoodSchema).min(1).max(LIMITS.mealLineCount),
 });
 export const getRecipesOutputSchema = z.object({ suggestions: z.array(recipeSuggestionSchema) });
 

@@ -5,10 +5,10 @@ import { addDays, getLocalDate } from '@/lib/domain/dates';
 import { EXPIRING_THRESHOLD_DAYS } from '@/lib/domain/expiry';
 import { formatNameList } from '@/lib/domain/formatNameList';
 import { type InventoryEntry, listInventoryEntries } from '@/lib/domain/inventoryEntries';
+import { DAYS_PER_WEEK } from '@/lib/domain/meals/weeks';
 import type { HouseholdData } from '@/lib/domain/records/householdData';
 import type { Reminder } from '@/lib/services/ReminderScheduler';
 
-const DAYS_PER_WEEK = 7;
 const SUMMARY_HOUR = 17;
 /** A local notification's text is fixed, so each week has its own, scheduled ahead. */
 const SUMMARY_WEEK_COUNT = 8;

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createEmptyHouseholdData } from '@/lib/domain/records/householdData';
 import type { Household } from '@/lib/domain/records/household';
-import type { UserProfile } from '@/lib/domain/records/userProfile';
+import { compareByJoinTime, type UserProfile } from '@/lib/domain/records/userProfile';
 import type { Mutation } from '@/lib/mutations/commands';
 import type { HouseholdState } from '@/lib/sync/HouseholdClient';
 import type { Membership } from '@/lib/sync/Membership';
@@ -20,9 +20,7 @@ function applyPendingFields(household: Household, mutations: readonly Mutation[]
 
 function listMembers({ profile, members }: Membership): UserProfile[] {
   const otherMembers = members.filter(({ id }) => id !== profile.id);
-  return [...otherMembers, profile].sort(
-    (first, second) => (first.joined_at ?? 0) - (second.joined_at ?? 0),
-  );
+  return [...otherMembers, profile].sort(compareByJoinTime);
 }
 
 function reuseIfEqual<Value>(previous: Value, next: Value): Value {

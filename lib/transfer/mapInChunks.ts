@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from '@/lib/sync/scheduling';
+
 const CHUNK_SIZE = 200;
 
 /** Like `Array.map`, but yields to the event loop between chunks so that touches are handled. */
@@ -8,7 +10,7 @@ export async function mapInChunks<Entry, Result>(
   const results: Result[] = [];
   for (const entry of entries) {
     results.push(mapEntry(entry));
-    if (results.length % CHUNK_SIZE === 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    if (results.length % CHUNK_SIZE === 0) await yieldToEventLoop();
   }
   return results;
 }

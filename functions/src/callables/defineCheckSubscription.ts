@@ -1,6 +1,6 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { getCollection, getReference } from '@/functions/src/database';
+import { getReference, queryHouseholdPurchases } from '@/functions/src/database';
 import type { Dependencies } from '@/functions/src/Dependencies';
 import { requireHouseholdId } from '@/functions/src/households/membership';
 import { requireConfirmedCaller } from '@/functions/src/requests/authentication';
@@ -14,7 +14,7 @@ import { writePurchases } from '@/functions/src/subscriptions/writePurchases';
 import { CALLABLE_SCHEMAS } from '@/lib/domain/callables';
 
 async function recheckHousehold(verifier: PurchaseVerifier, householdId: string): Promise<void> {
-  const purchases = await getCollection('purchases').where('household_id', '==', householdId).get();
+  const purchases = await queryHouseholdPurchases(householdId);
   for (const purchase of purchases.docs) await recheckPurchase(verifier, purchase);
 
   // Without a purchase, the status still changes when the trial ends.

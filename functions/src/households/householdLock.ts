@@ -1,8 +1,8 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
-import { getCollection, getReference } from '@/functions/src/database';
+import { getCollection, getReference, queryHouseholdPurchases } from '@/functions/src/database';
 import type { Household } from '@/lib/domain/records/household';
-import type { UserProfile } from '@/lib/domain/records/userProfile';
+import { compareByJoinTime, type UserProfile } from '@/lib/domain/records/userProfile';
 
 // The household document is the lock for its members and purchases: a transaction reads it before
 // listing them, and calls updateHousehold when it changes them. The queries can then run outside
@@ -28,12 +28,10 @@ export async function listMembers(
 ): Promise<UserProfile[]> {
   await readHousehold(transaction, householdId);
   const members = await getCollection('users').where('household_id', '==', householdId).get();
-  return members.docs
-    .map((member) => member.data())
-    .sort((left, right) => (left.joined_at ?? 0) - (right.joined_at ?? 0));
+  return members.docs.map((member) => member.data()).sort(compareByJoinTime);
 }
 
 export async function listPurchases(transaction: Transaction, householdId: string) {
   await readHousehold(transaction, householdId);
-  return (await getCollection('purchases').where('household_id', '==', householdId).get()).docs;
+  return (await queryHouseholdPurchases(householdId)).docs;
 }

@@ -17,3 +17,7 @@ export const userProfileSchema = z.object({
   created_at: timestampSchema,
 });
 export type UserProfile = z.infer<typeof userProfileSchema>;
+
+export function compareByJoinTime(left: UserProfile, right: UserProfile): number {
+  return (left.joined_at ?? 0) - (right.joined_at ?? 0);
+}

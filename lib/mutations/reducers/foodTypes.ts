@@ -1,3 +1,4 @@
+import { getFoodDefaults } from '@/lib/domain/foods/foodDefaults';
 import { findByName } from '@/lib/domain/normalizeName';
 import type { Command, CommandArguments } from '@/lib/mutations/commands';
 import type { Draft } from '@/lib/mutations/Draft';
@@ -51,14 +52,11 @@ export function resetFoodTypes(
     const foodType = draft.findRecord('foodTypes', foodTypeId);
     if (!foodType) continue;
 
+    const defaults = getFoodDefaults(foodType);
     // Names stay unique: a food keeps its current name while another one has its predefined name.
-    const predefinedName = foodType.predefined_name ?? foodType.name;
-    const namesake = findByName(draft.listRecords('foodTypes'), predefinedName);
-    const { next } = createEdit(foodType, {
-      name: namesake && namesake.id !== foodType.id ? foodType.name : predefinedName,
-      storage_months: foodType.default_storage_months ?? foodType.storage_months,
-      default_unit: foodType.predefined_unit ?? foodType.default_unit,
-    });
+    const nameMatch = findByName(draft.listRecords('foodTypes'), defaults.name);
+    const name = nameMatch && nameMatch.id !== foodType.id ? foodType.name : defaults.name;
+    const { next } = createEdit(foodType, { ...defaults, name });
     if (Object.keys(next).length > 0) draft.putRecord('foodTypes', { ...foodType, ...next });
   }
 }
