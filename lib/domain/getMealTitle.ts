@@ -6,7 +6,7 @@ export const MEAL_SLOT_LABELS: Record<MealSlot, string> = {
   dinner: 'Dinner',
 };
 
-/** A meal without a title goes by its recipe, then by its first food. */
+/** Falls back from `title` to the recipe title, the first food and the slot. */
 export function getMealTitle({ title, recipe_title, lines, slot }: MealPlan): string {
   return title ?? recipe_title ?? lines[0]?.food_name ?? MEAL_SLOT_LABELS[slot];
 }

@@ -33,7 +33,7 @@ export async function recordStockTransitions(
 
   const previousStatuses = parseValue(storageKey, previousText, stockStatusesSchema);
   return levels.filter(({ rule, shortfall }) => {
-    // A new rule that starts below is news to everyone except the user who has just saved it.
+    // A new rule that starts below its minimum alerts every member except `updated_by`.
     const wasKnownBelow = previousStatuses[rule.id] ?? rule.updated_by === profile.id;
     return shortfall > 0 && !wasKnownBelow;
   });

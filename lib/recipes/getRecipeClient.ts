@@ -3,11 +3,11 @@ import { getRecipeInputSchema } from '@/lib/domain/recipe';
 import type { Backend } from '@/lib/services/Backend';
 
 export interface RecipeClient {
-  /** Never reuses an earlier answer. */
+  /** Never reuses an earlier response. */
   fetchSuggestions(foods: PlannedFood[]): Promise<RecipeSuggestion[]>;
-  /** Reuses an earlier answer for the same foods. */
+  /** Reuses an earlier response for the same foods. */
   loadSuggestions(foods: PlannedFood[]): Promise<RecipeSuggestion[]>;
-  /** Reuses a recipe from any earlier answer. Resolves with null for an unknown id. */
+  /** Reuses a recipe from any earlier response. Resolves with null for an unknown id. */
   loadRecipe(recipeId: string): Promise<Recipe | null>;
 }
 

@@ -94,7 +94,7 @@ export function createSession(services: SessionServices): Session {
     }
   }
 
-  async function adoptUser({ isEmailConfirmed, ...user }: AuthUser): Promise<void> {
+  async function applyAuthUser({ isEmailConfirmed, ...user }: AuthUser): Promise<void> {
     await controller.updateSession((current) => {
       // The user may have signed out while the request was in flight.
       if (auth.getCurrentUser()?.id !== user.id) return current;
@@ -121,7 +121,7 @@ export function createSession(services: SessionServices): Session {
     }
     const isNewlyConfirmed =
       controller.getSession().status === 'unconfirmed' && user.isEmailConfirmed;
-    await adoptUser(isNewlyConfirmed ? await auth.reloadUser() : user);
+    await applyAuthUser(isNewlyConfirmed ? await auth.reloadUser() : user);
     await loadUnknownMembership();
   }
 
@@ -163,20 +163,20 @@ export function createSession(services: SessionServices): Session {
     signOut,
     register: (email, password) =>
       runRequest(async () => {
-        await adoptUser(await auth.register(email, password));
+        await applyAuthUser(await auth.register(email, password));
         // The account exists now. With `emailSentAt` still null, the user can send the mail again.
         await sendConfirmationEmail().catch(reportError);
       }),
     signIn: (email, password) =>
       runRequest(async () => {
-        await adoptUser(await auth.signIn(email, password));
+        await applyAuthUser(await auth.signIn(email, password));
         await loadUnknownMembership();
       }),
     sendConfirmationEmail: () => runRequest(sendConfirmationEmail),
     sendPasswordResetEmail: (email) => auth.sendPasswordResetEmail(email),
     refreshUser: () =>
       runRequest(async () => {
-        await adoptUser(await auth.reloadUser());
+        await applyAuthUser(await auth.reloadUser());
         await loadMembership();
       }),
     createHousehold: (name) =>

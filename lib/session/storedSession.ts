@@ -6,14 +6,18 @@ import { membershipSchema } from '@/lib/sync/Membership';
 import { SESSION_KEY } from '@/lib/sync/storage/storageKeys';
 import { parseValue, serializeValue } from '@/lib/sync/storage/storedValue';
 
-const user = z.object({ id: idSchema, email: z.string() });
+const userSchema = z.object({ id: idSchema, email: z.string() });
 
 const storedSessionSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('signedOut'), hasExpired: z.boolean().optional() }),
-  z.object({ status: z.literal('unconfirmed'), user, emailSentAt: timestampSchema.nullable() }),
-  z.object({ status: z.literal('loadingProfile'), user, hasFailed: z.boolean() }),
-  z.object({ status: z.literal('noHousehold'), user, wasRemoved: z.boolean() }),
-  z.object({ status: z.literal('inHousehold'), user, membership: membershipSchema }),
+  z.object({
+    status: z.literal('unconfirmed'),
+    user: userSchema,
+    emailSentAt: timestampSchema.nullable(),
+  }),
+  z.object({ status: z.literal('loadingProfile'), user: userSchema, hasFailed: z.boolean() }),
+  z.object({ status: z.literal('noHousehold'), user: userSchema, wasRemoved: z.boolean() }),
+  z.object({ status: z.literal('inHousehold'), user: userSchema, membership: membershipSchema }),
 ]);
 
 /** What the app needs in order to open without Auth or the network. */

@@ -26,7 +26,7 @@ export class ReceiptTracker {
   }
 
   /** Must be called before the mutation is sent, and when it leaves the queue. */
-  forgetMutation(mutationId: string): void {
+  untrackMutation(mutationId: string): void {
     this.absentUntilVersion.delete(mutationId);
   }
 
@@ -47,13 +47,13 @@ export class ReceiptTracker {
     const uncertain = mutations.filter(({ id }) => !this.isAbsentAt(id, version));
     const committed: CommittedMutation[] = [];
 
-    for (let start = 0; start < uncertain.length; start += CONCURRENT_READ_COUNT) {
-      const batch = uncertain.slice(start, start + CONCURRENT_READ_COUNT);
+    for (let startIndex = 0; startIndex < uncertain.length; startIndex += CONCURRENT_READ_COUNT) {
+      const batch = uncertain.slice(startIndex, startIndex + CONCURRENT_READ_COUNT);
       const receipts = await Promise.all(batch.map(({ id }) => this.backend.readReceipt(id)));
       batch.forEach((mutation, index) => {
         const receipt = receipts[index];
         if (receipt) {
-          this.forgetMutation(mutation.id);
+          this.untrackMutation(mutation.id);
           committed.push({ mutation, receipt });
         } else {
           const isSecondAbsence = this.absentUntilVersion.has(mutation.id);

@@ -76,7 +76,7 @@ export class Replica {
     });
   }
 
-  /** With `replacedId`, the mutations take the place of that failed edit, at most once. */
+  /** With `replacedId`, the mutations replace that failed edit, at most once. */
   addMutations(mutations: Mutation[], replacedId?: string): Promise<EnqueueResult> {
     return this.runTask(async () => {
       const removedIds = replacedId === undefined ? [] : [replacedId];

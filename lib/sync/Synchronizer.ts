@@ -133,7 +133,7 @@ export class Synchronizer {
     };
     const updates = listUpdates(commit.changes);
     const failedEdit = createConflict(mutation, commit.lostCommandJson);
-    this.receipts.forgetMutation(mutation.id);
+    this.receipts.untrackMutation(mutation.id);
     if (updates.length === 0 && Object.keys(commit.householdFields ?? {}).length === 0) {
       return replica.dropMutation(mutation.id, failedEdit);
     }
@@ -189,7 +189,7 @@ export class Synchronizer {
   }
 
   private async failMutation(mutation: Mutation, rejection: Rejection, error?: unknown) {
-    this.receipts.forgetMutation(mutation.id);
+    this.receipts.untrackMutation(mutation.id);
     await this.options.replica.dropMutation(mutation.id, { mutation, rejection });
     this.options.services.crashReporter.recordError(
       error ?? new Error(`Replay of ${mutation.type} failed: ${rejection}`),

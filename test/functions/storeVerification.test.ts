@@ -1,6 +1,6 @@
 import { configureStores } from '@/functions/src/stores/configureStores';
 import { createStoreVerifier } from '@/functions/src/stores/createStoreVerifier';
-import { RENEWAL_MARGIN_MILLISECONDS } from '@/functions/src/subscriptions/purchaseTerms';
+import { RENEWAL_MARGIN_MS } from '@/functions/src/subscriptions/purchaseTerms';
 import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_HOUR } from '@/lib/domain/dates';
 import {
   getErrorReason,
@@ -40,8 +40,8 @@ describe.each([
 
   describe('checkSubscription with a purchase', () => {
     test.each([
-      ['active', PERIOD_END + RENEWAL_MARGIN_MILLISECONDS],
-      ['gracePeriod', PERIOD_END + RENEWAL_MARGIN_MILLISECONDS],
+      ['active', PERIOD_END + RENEWAL_MARGIN_MS],
+      ['gracePeriod', PERIOD_END + RENEWAL_MARGIN_MS],
       ['cancelled', PERIOD_END],
     ])('grants access in state %s', async (state, expiresAt) => {
       const { household, proof } = await store.seedPurchase({ state });
@@ -187,7 +187,7 @@ describe.each([
       await runRecheckAt(PERIOD_END + MILLISECONDS_PER_HOUR);
 
       const { subscription_expires_at: expiresAt } = await readHousehold(household);
-      expect(expiresAt).toBe(PERIOD_END + RENEWAL_MARGIN_MILLISECONDS);
+      expect(expiresAt).toBe(PERIOD_END + RENEWAL_MARGIN_MS);
     });
 
     test('restores access when a failed payment recovers', async () => {

@@ -1,4 +1,4 @@
-export const STORE_REQUEST_TIMEOUT_MILLISECONDS = 15_000;
+export const STORE_REQUEST_TIMEOUT_MS = 15_000;
 
 /** The settings that both stores' verifiers take. */
 export interface StoreSettings {

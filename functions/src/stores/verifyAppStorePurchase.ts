@@ -11,10 +11,7 @@ import {
 } from '@apple/app-store-server-library';
 import fetch from 'node-fetch';
 
-import {
-  STORE_REQUEST_TIMEOUT_MILLISECONDS,
-  type StoreSettings,
-} from '@/functions/src/stores/StoreSettings';
+import { STORE_REQUEST_TIMEOUT_MS, type StoreSettings } from '@/functions/src/stores/StoreSettings';
 import type { Verification } from '@/functions/src/subscriptions/PurchaseVerifier';
 
 type StoreEnvironment = Environment.PRODUCTION | Environment.SANDBOX;
@@ -59,7 +56,7 @@ class AppStoreClient extends AppStoreServerAPIClient {
     body: string | Buffer | undefined,
     headers: Record<string, string>,
   ) {
-    const timeout = STORE_REQUEST_TIMEOUT_MILLISECONDS;
+    const timeout = STORE_REQUEST_TIMEOUT_MS;
     return fetch(`${this.baseUrl}${path}?${query}`, { method, body, headers, timeout });
   }
 }

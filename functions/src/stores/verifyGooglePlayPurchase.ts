@@ -1,10 +1,7 @@
 import type { AuthClient } from 'google-auth-library';
 import { z } from 'zod';
 
-import {
-  STORE_REQUEST_TIMEOUT_MILLISECONDS,
-  type StoreSettings,
-} from '@/functions/src/stores/StoreSettings';
+import { STORE_REQUEST_TIMEOUT_MS, type StoreSettings } from '@/functions/src/stores/StoreSettings';
 import type { Verification } from '@/functions/src/subscriptions/PurchaseVerifier';
 
 export const GOOGLE_PLAY_BASE_URL = 'https://androidpublisher.googleapis.com';
@@ -53,7 +50,7 @@ async function requestPurchase(
   const response = await authClient.request({
     method,
     url: `${baseUrl}/androidpublisher/v3/applications/${applicationId}/purchases/${path}`,
-    timeout: STORE_REQUEST_TIMEOUT_MILLISECONDS,
+    timeout: STORE_REQUEST_TIMEOUT_MS,
     validateStatus: () => true,
   });
   if (response.ok) return response.data;

@@ -17,12 +17,12 @@ export interface ActivePurchase {
 
 export type Verification =
   | ActivePurchase
-  /** The store answered: the purchase is unknown, expired, revoked or not for this product. */
+  /** The store responded: the purchase is unknown, expired, revoked or not for this product. */
   | { status: 'inactive' }
   /** The deployment has no credentials for the store. */
   | { status: 'unconfigured' };
 
 export interface PurchaseVerifier {
-  /** Rejects when the store gives no trustworthy answer, which counts as an outage. */
+  /** Rejects when the store gives no verifiable response, which counts as an outage. */
   verifyPurchase(proof: PurchaseProof): Promise<Verification>;
 }

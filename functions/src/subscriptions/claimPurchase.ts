@@ -50,7 +50,7 @@ async function storeClaim(
   purchase: ActivePurchase,
 ): Promise<void> {
   const { userId, householdId, proof } = claim;
-  // The membership can end while the store answers.
+  // The membership can end during the store request.
   const profile = await readProfile(transaction, userId);
   if (profile?.household_id !== householdId) throw createCallableError('notMember');
 
@@ -86,10 +86,10 @@ async function storeClaim(
 
 /** Verifies a purchase with its store and makes it cover the claim's household, and no other. */
 export async function claimPurchase(verifier: PurchaseVerifier, claim: Claim): Promise<void> {
-  const answer = await requestVerification(verifier, claim.proof);
-  if (answer.status === 'inactive') throw createCallableError('purchaseNotValid');
-  if (answer.status !== 'active') throw createCallableError('storeUnavailable');
+  const result = await requestVerification(verifier, claim.proof);
+  if (result.status === 'inactive') throw createCallableError('purchaseNotValid');
+  if (result.status !== 'active') throw createCallableError('storeUnavailable');
 
-  await getFirestore().runTransaction((transaction) => storeClaim(transaction, claim, answer));
-  await acknowledgeDelivery(answer);
+  await getFirestore().runTransaction((transaction) => storeClaim(transaction, claim, result));
+  await acknowledgeDelivery(result);
 }

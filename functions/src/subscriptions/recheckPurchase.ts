@@ -12,14 +12,18 @@ import type { PurchaseVerifier } from '@/functions/src/subscriptions/PurchaseVer
 import {
   acknowledgeDelivery,
   requestVerification,
-  type StoreAnswer,
+  type VerificationResult,
 } from '@/functions/src/subscriptions/storeRequests';
 import { writePurchases } from '@/functions/src/subscriptions/writePurchases';
 
-function getNextTerms(terms: PurchaseTerms, answer: StoreAnswer, now: number): PurchaseTerms {
-  switch (answer.status) {
+function getNextTerms(
+  terms: PurchaseTerms,
+  result: VerificationResult,
+  now: number,
+): PurchaseTerms {
+  switch (result.status) {
     case 'active':
-      return getActiveTerms(answer, now);
+      return getActiveTerms(result, now);
     case 'inactive':
       return getInactiveTerms(terms, now);
     case 'outage':
@@ -34,15 +38,15 @@ export async function recheckPurchase(
   verifier: PurchaseVerifier,
   snapshot: QueryDocumentSnapshot<StoredPurchase>,
 ): Promise<void> {
-  const answer = await requestVerification(verifier, snapshot.data().proof);
+  const result = await requestVerification(verifier, snapshot.data().proof);
 
   await getFirestore().runTransaction(async (transaction) => {
-    // The purchase can be moved or deleted while the store answers.
+    // The purchase can be moved or deleted during the store request.
     const stored = (await transaction.get(snapshot.ref)).data();
     if (!stored) return;
 
-    const purchase = { ...stored, ...getNextTerms(stored, answer, Date.now()) };
+    const purchase = { ...stored, ...getNextTerms(stored, result, Date.now()) };
     await writePurchases(transaction, [stored.household_id], new Map([[snapshot.id, purchase]]));
   });
-  if (answer.status === 'active') await acknowledgeDelivery(answer);
+  if (result.status === 'active') await acknowledgeDelivery(result);
 }

@@ -7,12 +7,12 @@ import type {
 } from '@/functions/src/subscriptions/PurchaseVerifier';
 import type { PurchaseProof } from '@/lib/domain/callables';
 
-export type StoreAnswer = Verification | { status: 'outage' };
+export type VerificationResult = Verification | { status: 'outage' };
 
 export async function requestVerification(
   verifier: PurchaseVerifier,
   proof: PurchaseProof,
-): Promise<StoreAnswer> {
+): Promise<VerificationResult> {
   try {
     return await verifier.verifyPurchase(proof);
   } catch (error) {

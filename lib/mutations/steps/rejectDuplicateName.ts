@@ -12,6 +12,6 @@ export function rejectDuplicateName(
   candidate: NamedRecord,
   rejection: Rejection,
 ): void {
-  const namesake = findByName(records, candidate.name);
-  if (namesake && namesake.id !== candidate.id) throw new RejectionError(rejection);
+  const nameMatch = findByName(records, candidate.name);
+  if (nameMatch && nameMatch.id !== candidate.id) throw new RejectionError(rejection);
 }

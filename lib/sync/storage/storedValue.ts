@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** Raise this only together with code that still reads every earlier format. */
+/** Increment this only together with code that still reads every earlier format. */
 const FORMAT_VERSION = 1;
 
 const envelopeSchema = z.object({ format: z.literal(FORMAT_VERSION), value: z.unknown() });

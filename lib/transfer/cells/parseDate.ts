@@ -46,8 +46,8 @@ function createFixedReadings(date: string | undefined): DateReadings {
   return { dayFirst: date, monthFirst: date, yearFirst: date };
 }
 
-function parseNamedMonth(tokens: string[], monthPosition: number, month: number): DateReadings {
-  const [first, second, ...rest] = tokens.filter((_, index) => index !== monthPosition);
+function parseNamedMonth(tokens: string[], monthTokenIndex: number, month: number): DateReadings {
+  const [first, second, ...rest] = tokens.filter((_, index) => index !== monthTokenIndex);
   if (first === undefined || rest.length > 0) return {};
   if (first.length === 4) return createFixedReadings(formatDate(first, month, second ?? 1));
   return createFixedReadings(formatDate(second, month, first));
@@ -87,11 +87,11 @@ export function listDateReadings(text: string): DateReadings {
     .replace(FILLER_PATTERN, '$1');
   const tokens = dateText.match(/\d+|[^\d\s.,/'’–-]+/g) ?? [];
 
-  const monthPosition = tokens.findIndex((token) => /\D/.test(token));
-  if (monthPosition >= 0) {
-    const monthName = tokens[monthPosition] ?? '';
+  const monthTokenIndex = tokens.findIndex((token) => /\D/.test(token));
+  if (monthTokenIndex >= 0) {
+    const monthName = tokens[monthTokenIndex] ?? '';
     const month = MONTH_NAMES.findIndex((names) => names.includes(monthName)) + 1;
-    return parseNamedMonth(tokens, monthPosition, month);
+    return parseNamedMonth(tokens, monthTokenIndex, month);
   }
   // Only the Swedish 26-10-03 puts a two-digit year first.
   const mayStartWithYear = /^\d\d-\d\d-\d\d$/.test(dateText);

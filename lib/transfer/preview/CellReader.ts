@@ -122,9 +122,9 @@ export class CellReader {
 
   private getPriceBasis(text: string, unit: Unit): PriceBasis {
     // Outside an export, the "unit price" of 750 g is rarely the price of one gram.
-    const isDoubtful =
+    const isAmbiguous =
       this.headerPriceBasis === 'unit' && unit === 'g' && !this.options.isExportedList;
-    if (this.headerPriceBasis && !isDoubtful) return this.headerPriceBasis;
+    if (this.headerPriceBasis && !isAmbiguous) return this.headerPriceBasis;
     return this.requireAnswer({ format: 'priceBasis', text });
   }
 
