@@ -21,8 +21,8 @@ import {
 
 setUpRulesEnvironment();
 
-const ACTORS = ['signedOut', 'unconfirmed', 'outsider', 'removed', 'member', 'owner'];
-const CONFIRMED_USERS = ['outsider', 'removed', 'member', 'owner'];
+const ACTORS = ['signedOut', 'unconfirmed', 'nonMember', 'removed', 'member', 'owner'];
+const CONFIRMED_USERS = ['nonMember', 'removed', 'member', 'owner'];
 const MEMBERS = ['member', 'owner'];
 const COLLECTION_NAMES = Object.keys(RECORD_BUILDERS);
 
@@ -58,7 +58,7 @@ describe.each([
 
     test("members read another member's profile", async () => {
       const readers = await listReaders(({ database }, { getUserId }) =>
-        getDoc(doc(database, 'users', getUserId('housemate'))),
+        getDoc(doc(database, 'users', getUserId('otherMember'))),
       );
 
       expect(readers).toEqual(MEMBERS);
@@ -98,7 +98,7 @@ describe.each([
 
     test("nobody changes another member's display name", async () => {
       const writers = await listWriters(({ database }, { getUserId }) =>
-        updateDoc(doc(database, 'users', getUserId('housemate')), { display_name: 'Kim' }),
+        updateDoc(doc(database, 'users', getUserId('otherMember')), { display_name: 'Kim' }),
       );
 
       expect(writers).toEqual([]);

@@ -113,11 +113,11 @@ export async function seedHousehold({
   const getUserId = (actor) => `${actor}-${id}`;
   const profiles = [
     buildProfile(getUserId('unconfirmed'), id, 'owner'),
-    buildProfile(getUserId('outsider'), `other-${id}`, 'owner'),
+    buildProfile(getUserId('nonMember'), `other-${id}`, 'owner'),
     buildProfile(getUserId('removed'), null, null),
     buildProfile(getUserId('member'), id, 'member'),
     buildProfile(getUserId('owner'), id, 'owner'),
-    buildProfile(getUserId('housemate'), id, 'member'),
+    buildProfile(getUserId('otherMember'), id, 'member'),
   ];
   const household = {
     id,

@@ -47,7 +47,9 @@ describe('exactly once', () => {
     const shownQuantities = new Set();
     owner
       .getClient()
-      .store.subscribe(({ data }) => shownQuantities.add(data.items.get('beef').quantity));
+      .store.activateSubscription(({ data }) =>
+        shownQuantities.add(data.items.get('beef').quantity),
+      );
     owner.network.interceptNext('writeCommit', loseResponse);
 
     await owner.enqueueCommands(buildTakeOutCommand());
@@ -280,9 +282,9 @@ describe('when the trial ends with an edit queued', () => {
   });
 
   test('resumes by itself after a subscription', async () => {
-    const { owner, subscribe, getServerItem } = await createPausedHousehold();
+    const { owner, activateSubscription, getServerItem } = await createPausedHousehold();
 
-    subscribe();
+    activateSubscription();
     await waitUntilDrained(owner);
 
     expect(owner.getState().isQueuePaused).toBe(false);
@@ -290,10 +292,10 @@ describe('when the trial ends with an edit queued', () => {
   });
 
   test('resumes on a refresh while the listener is silent', async () => {
-    const { owner, subscribe, getServerItem } = await createPausedHousehold();
+    const { owner, activateSubscription, getServerItem } = await createPausedHousehold();
     owner.network.setListenersBlocked(true);
 
-    subscribe();
+    activateSubscription();
     await owner.synchronize();
 
     expect(getServerItem().quantity).toBe(4);

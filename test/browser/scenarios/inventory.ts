@@ -3,11 +3,11 @@ import type { Page } from 'playwright-core';
 import { closePaywall, pressButton, waitForText } from '@/test/browser/support/interactions';
 import type { Scenario } from '@/test/browser/support/Scenario';
 
-const searchFor = (page: Page, query: string) =>
+const searchItems = (page: Page, query: string) =>
   page.getByLabel('Search your freezers').fill(query);
 
 async function openItem(page: Page, query: string) {
-  await searchFor(page, query);
+  await searchItems(page, query);
   await pressButton(page, new RegExp(`^${query}.*, frozen`));
   await page.getByRole('button', { name: 'More actions' }).waitFor();
 }
@@ -26,8 +26,8 @@ async function selectCompartment(page: Page) {
     .click();
 }
 
-async function askAmount(page: Page) {
-  await searchFor(page, 'Strawberries');
+async function openAmountSheet(page: Page) {
+  await searchItems(page, 'Strawberries');
   await pressButton(page, 'Take out Strawberries');
   await waitForText(page, 'Take out how much?');
 }
@@ -65,14 +65,14 @@ export const scenarios: Scenario[] = [
   {
     name: 'list-search',
     async steps(page) {
-      await searchFor(page, 'chicken');
+      await searchItems(page, 'chicken');
       await waitForText(page, 'Whole chicken');
     },
   },
   {
     name: 'list-no-results',
     async steps(page) {
-      await searchFor(page, 'pineapple');
+      await searchItems(page, 'pineapple');
       await waitForText(page, 'Nothing found');
     },
   },
@@ -108,11 +108,11 @@ export const scenarios: Scenario[] = [
       await waitForText(page, 'Is this for a planned meal?');
     },
   },
-  { name: 'action-amount', steps: askAmount },
+  { name: 'action-amount', steps: openAmountSheet },
   {
     name: 'action-amount-error',
     async steps(page) {
-      await askAmount(page);
+      await openAmountSheet(page);
       await pressButton(page, 'Another amount');
       await page.getByLabel('Amount', { exact: true }).fill('900');
       await pressButton(page, 'Take out');

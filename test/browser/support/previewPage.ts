@@ -7,7 +7,7 @@ import { isListenChannel } from '@/test/browser/support/trackListeners';
 /** Metro compiles the whole app for the first request. */
 const BUNDLE_TIMEOUT_MS = 240_000;
 const ACTION_TIMEOUT_MS = 20_000;
-const QUIET_PERIOD_MS = 300;
+const IDLE_PERIOD_MS = 300;
 const MAX_SETTLE_TIME_MS = 4000;
 
 export const VIEWPORTS = [
@@ -69,8 +69,8 @@ export async function waitForStablePage(page: Page): Promise<void> {
     const interval = setInterval(() => {
       const isLoading = document.fonts.status === 'loading' ||
         [...document.images].some((image) => !image.complete && image.loading !== 'lazy');
-      const isQuiet = !isLoading && performance.now() - changeTime > ${QUIET_PERIOD_MS};
-      if (!isQuiet && performance.now() - startTime < ${MAX_SETTLE_TIME_MS}) return;
+      const isIdle = !isLoading && performance.now() - changeTime > ${IDLE_PERIOD_MS};
+      if (!isIdle && performance.now() - startTime < ${MAX_SETTLE_TIME_MS}) return;
       clearInterval(interval);
       observer.disconnect();
       resolve();

@@ -14,7 +14,7 @@ import { readHousehold, readRecords, updateHousehold, writeRecords } from '@/dev
 import { createFirebaseBackend } from '@/lib/firebase/createFirebaseBackend';
 import { initializeFirebase } from '@/lib/firebase/initializeFirebase';
 import { createTestHousehold, createTestMember } from '@/test/support/createTestHousehold';
-import { createInitialRecords } from '@/test/sync/faults/createInitialRecords';
+import { createScenarioRecords } from '@/test/sync/faults/createScenarioRecords';
 
 const TICK_MS = 20;
 
@@ -30,12 +30,12 @@ function repeatOnFailure(write: () => Promise<unknown>): Promise<unknown> {
 /** The Firebase SDKs and the security rules, on real time. */
 export async function createEmulatorEnvironment() {
   const { householdId, owner } = await createTestHousehold();
-  // Among hundreds of predefined foods, two devices would seldom pick the same one.
+  // Fewer foods make it likelier that two devices select the same one.
   const predefinedFoods = await readRecords(householdId, 'foodTypes');
   await writeRecords(householdId, {
     foodTypes: predefinedFoods.map((food) => ({ ...food, is_deleted: true })),
   });
-  await writeRecords(householdId, createInitialRecords());
+  await writeRecords(householdId, createScenarioRecords());
   const member = await createTestMember(householdId);
   const apps = [];
 

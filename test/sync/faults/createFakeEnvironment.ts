@@ -1,5 +1,5 @@
 import { createFakeServer } from '@/test/fakes/createFakeServer';
-import { createInitialRecords } from '@/test/sync/faults/createInitialRecords';
+import { createScenarioRecords } from '@/test/sync/faults/createScenarioRecords';
 
 const START_TIME = Date.parse('2027-01-10T12:00:00Z');
 const TICK_MS = 100;
@@ -13,7 +13,7 @@ export async function createFakeEnvironment() {
   const server = createFakeServer();
   const owner = server.createAccount('anna');
   const member = server.createAccount('erik');
-  const householdId = server.createHousehold(owner.id, 'Home', createInitialRecords());
+  const householdId = server.createHousehold(owner.id, 'Home', createScenarioRecords());
   server.setMembership(member.id, householdId);
 
   return {

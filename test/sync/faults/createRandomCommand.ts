@@ -15,45 +15,57 @@ class NoCandidateError extends Error {}
 function createContext(state, choices: number[], createId: () => string) {
   let choiceIndex = 0;
 
-  function pick(candidates) {
+  function pickElement(candidates) {
     if (candidates.length === 0) throw new NoCandidateError();
     return candidates[choices[choiceIndex++ % choices.length] % candidates.length];
   }
   const listRecords = (name) =>
-    [...state.data[name].values()].sort((a, b) => (a.id < b.id ? -1 : 1));
-  const pickRecord = (name, filter = (_record) => true) => pick(listRecords(name).filter(filter));
+    [...state.data[name].values()].sort((left, right) => (left.id < right.id ? -1 : 1));
+  const pickRecord = (name, filter = (_record) => true) =>
+    pickElement(listRecords(name).filter(filter));
   const createFood = () => ({
     id: createId(),
-    name: pick(NAMES),
+    name: pickElement(NAMES),
     storage_months: 3,
     default_unit: 'pack',
     category: 'other',
   });
   const pickFood = () =>
-    pick([true, false]) ? createFood() : createFoodReference(pickRecord('foodTypes'));
+    pickElement([true, false]) ? createFood() : createFoodReference(pickRecord('foodTypes'));
   function pickLocation() {
     const { id, compartments } = pickRecord('freezers');
-    return { freezer_id: id, compartment_id: pick([null, ...compartments.map((each) => each.id)]) };
+    return {
+      freezer_id: id,
+      compartment_id: pickElement([null, ...compartments.map((each) => each.id)]),
+    };
   }
   function pickAmounts(quantities) {
-    const items = new Set([pickRecord('items'), pickRecord('items')].slice(pick([0, 1])));
-    return [...items].map(({ id, unit }) => ({ item_id: id, unit, quantity: pick(quantities) }));
+    const items = new Set([pickRecord('items'), pickRecord('items')].slice(pickElement([0, 1])));
+    return [...items].map(({ id, unit }) => ({
+      item_id: id,
+      unit,
+      quantity: pickElement(quantities),
+    }));
   }
   const createItem = () => ({
     id: createId(),
     food: pickFood(),
-    fields: buildItemFields({ ...pickLocation(), quantity: pick(QUANTITIES), unit: pick(UNITS) }),
+    fields: buildItemFields({
+      ...pickLocation(),
+      quantity: pickElement(QUANTITIES),
+      unit: pickElement(UNITS),
+    }),
   });
   function pickCompartment() {
     const freezer = pickRecord('freezers');
-    return { freezer, compartment: pick(freezer.compartments) };
+    return { freezer, compartment: pickElement(freezer.compartments) };
   }
   const pickMeal = (isPlanned = true) =>
     pickRecord('mealPlans', ({ status }) => (status === 'planned') === isPlanned);
-  const pickDate = () => addDays(getLocalDate(Date.now()), pick([3, 4, 9]));
+  const pickDate = () => addDays(getLocalDate(Date.now()), pickElement([3, 4, 9]));
 
   return {
-    pick,
+    pickElement,
     listRecords,
     pickRecord,
     createId,
@@ -76,22 +88,22 @@ function createMealRemoval({ id, taken_out_at, lines }) {
 const ARGUMENT_FACTORIES = {
   addItem: ({ createItem }) => createItem(),
   importItems: ({ createItem }) => ({ items: [createItem(), createItem()], row_count: 2 }),
-  editItem({ pick, pickRecord, pickFood, pickLocation }) {
+  editItem({ pickElement, pickRecord, pickFood, pickLocation }) {
     const item = pickRecord('items');
     const food = pickFood();
-    const fields = pick([
-      { note: pick(NAMES) },
-      { note: pick(NAMES), label: pick(NAMES) },
-      { note: pick(NAMES), quantity: pick(QUANTITIES) },
-      { unit: 'kg', quantity: pick(QUANTITIES) },
+    const fields = pickElement([
+      { note: pickElement(NAMES) },
+      { note: pickElement(NAMES), label: pickElement(NAMES) },
+      { note: pickElement(NAMES), quantity: pickElement(QUANTITIES) },
+      { unit: 'kg', quantity: pickElement(QUANTITIES) },
       { food_type_id: food.id },
       pickLocation(),
     ]);
     const edit = createEdit(item, fields, ITEM_LOCATION_KEYS);
     return { item_id: item.id, unit: item.unit, edit, food: edit.next.food_type_id ? food : null };
   },
-  removeItems: ({ pick, pickAmounts }) => ({
-    reason: pick(['taken_out', 'taken_out', 'discarded', 'deleted']),
+  removeItems: ({ pickElement, pickAmounts }) => ({
+    reason: pickElement(['taken_out', 'taken_out', 'discarded', 'deleted']),
     amounts: pickAmounts([...QUANTITIES, null]),
   }),
   moveItems: ({ pickLocation, pickAmounts }) => ({
@@ -105,11 +117,11 @@ const ARGUMENT_FACTORIES = {
   }),
 
   createFoodType: ({ createFood }) => createFood(),
-  editFoodType({ pick, pickRecord }) {
+  editFoodType({ pickElement, pickRecord }) {
     const food = pickRecord('foodTypes');
     const edit = createEdit(food, {
-      name: pick([food.name, ...NAMES]),
-      storage_months: pick([2, 6]),
+      name: pickElement([food.name, ...NAMES]),
+      storage_months: pickElement([2, 6]),
     });
     return { food: createFoodReference(food), edit };
   },
@@ -122,20 +134,24 @@ const ARGUMENT_FACTORIES = {
       .slice(0, 30),
   }),
 
-  createFreezer: ({ pick, createId }) => ({ id: createId(), name: pick(NAMES), compartments: [] }),
-  renameFreezer({ pick, pickRecord }) {
+  createFreezer: ({ pickElement, createId }) => ({
+    id: createId(),
+    name: pickElement(NAMES),
+    compartments: [],
+  }),
+  renameFreezer({ pickElement, pickRecord }) {
     const freezer = pickRecord('freezers');
-    return { freezer_id: freezer.id, edit: createEdit(freezer, { name: pick(NAMES) }) };
+    return { freezer_id: freezer.id, edit: createEdit(freezer, { name: pickElement(NAMES) }) };
   },
   reorderFreezers: ({ pickRecord }) => ({ freezer_ids: [pickRecord('freezers').id] }),
   deleteFreezer: ({ pickRecord }) => ({ freezer_id: pickRecord('freezers').id }),
-  addCompartment: ({ pick, pickRecord, createId }) => ({
+  addCompartment: ({ pickElement, pickRecord, createId }) => ({
     freezer_id: pickRecord('freezers').id,
-    compartment: { id: createId(), name: pick(NAMES) },
+    compartment: { id: createId(), name: pickElement(NAMES) },
   }),
-  renameCompartment({ pick, pickCompartment }) {
+  renameCompartment({ pickElement, pickCompartment }) {
     const { freezer, compartment } = pickCompartment();
-    const edit = createEdit(compartment, { name: pick(NAMES) });
+    const edit = createEdit(compartment, { name: pickElement(NAMES) });
     return { freezer_id: freezer.id, compartment_id: compartment.id, edit };
   },
   reorderCompartments({ pickCompartment }) {
@@ -152,11 +168,11 @@ const ARGUMENT_FACTORIES = {
     fields: buildMealPlanFields({ date: pickDate() }),
     lines: pickAmounts(QUANTITIES),
   }),
-  editMeal({ pick, pickMeal, pickAmounts, pickDate }) {
+  editMeal({ pickElement, pickMeal, pickAmounts, pickDate }) {
     const meal = pickMeal();
     return {
       meal_plan_id: meal.id,
-      edit: createEdit(meal, { date: pickDate(), lead_hours: pick([12, 24]) }),
+      edit: createEdit(meal, { date: pickDate(), lead_hours: pickElement([12, 24]) }),
       line_edits: pickAmounts([...QUANTITIES, null]).map((amount) => ({
         ...amount,
         previous_quantity:
@@ -176,19 +192,20 @@ const ARGUMENT_FACTORIES = {
   },
   deleteMeal: ({ pickRecord }) => createMealRemoval(pickRecord('mealPlans')),
 
-  createStockRule: ({ pick, pickFood, createId }) => ({
+  createStockRule: ({ pickElement, pickFood, createId }) => ({
     id: createId(),
     food: pickFood(),
-    fields: { min_quantity: pick(QUANTITIES), unit: pick(UNITS) },
+    fields: { min_quantity: pickElement(QUANTITIES), unit: pickElement(UNITS) },
   }),
-  editStockRule({ pick, pickRecord }) {
+  editStockRule({ pickElement, pickRecord }) {
     const { id, min_quantity, unit } = pickRecord('stockRules');
-    const next = { min_quantity: pick(QUANTITIES), unit: pick(UNITS) };
+    const next = { min_quantity: pickElement(QUANTITIES), unit: pickElement(UNITS) };
     return { stock_rule_id: id, edit: { previous: { min_quantity, unit }, next } };
   },
   deleteStockRule: ({ pickRecord }) => ({ stock_rule_id: pickRecord('stockRules').id }),
 
-  editHousehold: ({ pick }) => pick([{ name: pick(NAMES) }, { currency: pick(['EUR', 'NOK']) }]),
+  editHousehold: ({ pickElement }) =>
+    pickElement([{ name: pickElement(NAMES) }, { currency: pickElement(['EUR', 'NOK']) }]),
 };
 
 export const GENERATED_COMMAND_TYPES = Object.keys(ARGUMENT_FACTORIES);

@@ -47,7 +47,7 @@ async function endFaults(simulation) {
     device.setOnline(true);
   }
   await restartKilledDevices(simulation);
-  await STEP_RUNNERS.subscribe(simulation);
+  await STEP_RUNNERS.activateSubscription(simulation);
   await simulation.waitFor(Promise.all(simulation.delayedRequests));
 }
 
@@ -72,12 +72,12 @@ async function expectConvergence(simulation, members) {
 
 function expectAppliedOnceOrListed(device, receipts, { mutationsById }, serverStates) {
   const { failedEdits } = device.getState();
-  for (const id of device.ledger.acceptedIds) {
+  for (const id of device.mutationLog.acceptedIds) {
     const mutation = mutationsById.get(id);
     const receipt = receipts.find(({ mutationId }) => mutationId === id);
     const listingCount =
       failedEdits.filter((each) => each.mutation.id === id).length +
-      Number(device.ledger.resolvedIds.has(id));
+      Number(device.mutationLog.resolvedIds.has(id));
     if (!receipt && listingCount === 0 && isRedundant(mutation, device.account.id, serverStates))
       continue;
 
@@ -117,11 +117,11 @@ async function expectStoredCopy(simulation, device, serverData) {
 }
 
 async function expectClearedDevice(simulation, device) {
-  const isTold = () => device.getSessionState().wasRemoved;
-  await simulation.waitUntil(isTold);
+  const isRemovalShown = () => device.getSessionState().wasRemoved;
+  await simulation.waitUntil(isRemovalShown);
   // The restart finishes a removal that a storage failure interrupted.
   await simulation.waitFor(device.restart());
-  await simulation.waitUntil(isTold);
+  await simulation.waitUntil(isRemovalShown);
 
   expect(device.storage.listKeys('/users/')).toEqual([]);
   expect(await device.reminderScheduler.listScheduledReminders()).toEqual([]);

@@ -13,7 +13,7 @@ const FREQUENT_COMMAND_TYPES = [
   'undoItemEvents',
 ];
 
-const command = fc.record({
+const commandArbitrary = fc.record({
   type: fc.oneof(
     { weight: 2, arbitrary: fc.constantFrom(...GENERATED_COMMAND_TYPES) },
     { weight: 1, arbitrary: fc.constantFrom(...FREQUENT_COMMAND_TYPES) },
@@ -26,8 +26,10 @@ function defineStep(type: string, weight: number, fields = {}) {
   return { weight, arbitrary: fc.record({ type: fc.constant(type), deviceIndex, ...fields }) };
 }
 
-const step = fc.oneof(
-  defineStep('enqueue', 80, { commands: fc.array(command, { minLength: 1, maxLength: 2 }) }),
+const stepArbitrary = fc.oneof(
+  defineStep('enqueue', 80, {
+    commands: fc.array(commandArbitrary, { minLength: 1, maxLength: 2 }),
+  }),
   defineStep('advanceTime', 30, { tickCount: fc.integer({ min: 1, max: 12 }) }),
   defineStep('synchronize', 8),
   defineStep('reconcileNotifications', 10),
@@ -55,12 +57,12 @@ const step = fc.oneof(
     offsetMs: fc.constantFrom(-MILLISECONDS_PER_HOUR, 0, MILLISECONDS_PER_HOUR),
   }),
   defineStep('expireTrial', 1),
-  defineStep('subscribe', 3),
+  defineStep('activateSubscription', 3),
   defineStep('removeMember', 1),
 );
 
 export const scenarioArbitrary = fc.record({
-  steps: fc.array(step, { maxLength: 80, size: 'max' }),
+  steps: fc.array(stepArbitrary, { maxLength: 80, size: 'max' }),
   /** How many ticks each request and each response takes, used in rotation. */
   latencies: fc.array(fc.nat(2), { minLength: 7, maxLength: 7 }),
 });

@@ -66,7 +66,7 @@ export async function startSimulation(environment, latencies: number[]) {
     const device = Object.assign(createSimulatedDevice(environment.createBackend(), `d${index}`), {
       account,
       /** The mutations that the user saved, and the failed ones that they retried or discarded. */
-      ledger: { acceptedIds: new Set(), resolvedIds: new Set() },
+      mutationLog: { acceptedIds: new Set(), resolvedIds: new Set() },
     });
     simulation.devices.push(device);
     await device.start();

@@ -16,7 +16,7 @@ function recordResult(simulation, device, result) {
   if (result.status !== 'saved') return;
   for (const mutation of result.mutations) {
     simulation.mutationsById.set(mutation.id, mutation);
-    device.ledger.acceptedIds.add(mutation.id);
+    device.mutationLog.acceptedIds.add(mutation.id);
   }
 }
 
@@ -28,10 +28,10 @@ async function resolveFailedEdit(simulation, device, resolve) {
   const isListed = client.store
     .getState()
     .failedEdits.some(({ mutation }) => mutation.id === mutationId);
-  if (!isListed) device.ledger.resolvedIds.add(mutationId);
+  if (!isListed) device.mutationLog.resolvedIds.add(mutationId);
 }
 
-const copyLedger = ({ acceptedIds, resolvedIds }) => ({
+const copyMutationLog = ({ acceptedIds, resolvedIds }) => ({
   acceptedIds: new Set(acceptedIds),
   resolvedIds: new Set(resolvedIds),
 });
@@ -67,7 +67,7 @@ export const STEP_RUNNERS = {
     );
   },
   async advanceTime({ environment }, _device, { tickCount }) {
-    for (let tick = 0; tick < tickCount; tick++) await environment.advanceTick();
+    for (let tickIndex = 0; tickIndex < tickCount; tickIndex++) await environment.advanceTick();
   },
   synchronize: (_simulation, device) => void device.getClient()?.synchronize(),
   setOnline: (_simulation, device, { isOnline }) => device.setOnline(isOnline),
@@ -87,13 +87,16 @@ export const STEP_RUNNERS = {
   failAfterWrites: (_simulation, device, { writeCount }) =>
     device.storage.failAfterWrites(writeCount),
   takeBackup(_simulation, device) {
-    device.backup = { entries: new Map(device.storage.entries), ledger: copyLedger(device.ledger) };
+    device.backup = {
+      entries: new Map(device.storage.entries),
+      mutationLog: copyMutationLog(device.mutationLog),
+    };
   },
   /** What the user did after the backup is rolled back with it, unless the server has it. */
   async restoreBackup(simulation, device) {
     await simulation.waitFor(device.kill());
     device.storage.restoreEntries(device.backup.entries);
-    device.ledger = copyLedger(device.backup.ledger);
+    device.mutationLog = copyMutationLog(device.backup.mutationLog);
     await simulation.waitFor(device.start());
   },
   setClock(_simulation, device, { offsetMs }) {
@@ -104,7 +107,7 @@ export const STEP_RUNNERS = {
       trial_started_at: Date.now() - TRIAL_DAYS * MILLISECONDS_PER_DAY - TIME_SINCE_EXPIRY_MS,
       subscription_expires_at: null,
     }),
-  subscribe: ({ environment }) =>
+  activateSubscription: ({ environment }) =>
     environment.updateHousehold({ subscription_expires_at: Date.now() + MILLISECONDS_PER_DAY }),
   async removeMember(simulation) {
     if (!simulation.isMemberRemoved) await simulation.environment.removeMember();

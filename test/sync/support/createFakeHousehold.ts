@@ -51,7 +51,7 @@ export async function createFakeHousehold(records = {}) {
       server.updateHousehold(householdId, {
         trial_started_at: Date.now() - TRIAL_DAYS * MILLISECONDS_PER_DAY - 60_000,
       }),
-    subscribe: () =>
+    activateSubscription: () =>
       server.updateHousehold(householdId, {
         subscription_expires_at: Date.now() + MILLISECONDS_PER_DAY,
       }),

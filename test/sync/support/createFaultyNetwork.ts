@@ -86,7 +86,7 @@ export function createFaultyNetwork() {
 
   return {
     requests,
-    /** The commits that the server applied, whether or not the device heard of it. */
+    /** The commits that the server applied, whether or not the device received the response. */
     commits,
     wrapBackend,
     interceptNext,
@@ -104,7 +104,7 @@ export function createFaultyNetwork() {
       areListenersBlocked = value;
       deliverEvents();
     },
-    /** Resolves, once the server has answered the next such request, with a function that delivers the answer. */
+    /** Holds the next response to `methodName`, and resolves with a function that delivers it. */
     holdNextResponse(methodName: string): Promise<() => void> {
       return new Promise((resolveHeld) =>
         interceptNext(methodName, async (send) => {

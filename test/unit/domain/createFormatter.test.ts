@@ -1,34 +1,36 @@
 import { createFormatter } from '@/lib/domain/createFormatter';
 
-const british = createFormatter('en-GB', 'GBP');
-const swedish = createFormatter('sv-SE', 'SEK');
+const britishFormatter = createFormatter('en-GB', 'GBP');
+const swedishFormatter = createFormatter('sv-SE', 'SEK');
 
 test('omits the decimals of a whole amount of money', () => {
-  expect(british.formatMoney(90)).toBe('£90');
+  expect(britishFormatter.formatMoney(90)).toBe('£90');
 });
 
 test('rounds money to two decimals', () => {
-  expect(british.formatMoney(750 * (49.9 / 750))).toBe('£49.90');
+  expect(britishFormatter.formatMoney(750 * (49.9 / 750))).toBe('£49.90');
 });
 
 test('uses the singular for a quantity of 1', () => {
-  expect(british.formatQuantity(1, 'pack')).toBe('1 pack');
+  expect(britishFormatter.formatQuantity(1, 'pack')).toBe('1 pack');
 });
 
 test('fills a number field with the decimal separator of the locale', () => {
-  expect(swedish.formatDecimalInput(1250.5)).toBe('1250,5');
+  expect(swedishFormatter.formatDecimalInput(1250.5)).toBe('1250,5');
 });
 
 test('names the year of a date that is a year away', () => {
-  expect(british.formatShortDate('2028-01-10', '2027-01-10')).toBe('10 Jan 2028');
+  expect(britishFormatter.formatShortDate('2028-01-10', '2027-01-10')).toBe('10 Jan 2028');
 });
 
 test('names the next day relatively', () => {
-  expect(british.formatRelativeDate('2027-01-11', '2027-01-10', 'weekday')).toBe('Tomorrow');
+  expect(britishFormatter.formatRelativeDate('2027-01-11', '2027-01-10', 'weekday')).toBe(
+    'Tomorrow',
+  );
 });
 
 test('sorts names in Swedish order', () => {
-  const names = ['Ärtor', 'Zucchini', 'Öring', 'Ål', 'abborre'].sort(swedish.compareNames);
+  const names = ['Ärtor', 'Zucchini', 'Öring', 'Ål', 'abborre'].sort(swedishFormatter.compareNames);
 
   expect(names).toEqual(['abborre', 'Zucchini', 'Ål', 'Ärtor', 'Öring']);
 });

@@ -7,7 +7,7 @@ import {
   buildStockRule,
 } from '@/test/support/builders';
 
-export function createInitialRecords() {
+export function createScenarioRecords() {
   const date = addDays(getLocalDate(Date.now()), 3);
   return {
     freezers: [buildFreezer(), buildFreezer({ id: 'spare', name: 'Spare', sort: 1 })],
