@@ -2,6 +2,7 @@ import { getEntitlement } from '@/lib/domain/getEntitlement';
 import { COLLECTION_NAMES } from '@/lib/domain/records/householdData';
 import { BackendError } from '@/lib/services/BackendError';
 import { createFakeAuth } from '@/test/fakes/createFakeAuth';
+import { buildHousehold } from '@/test/support/builders';
 
 const copyValue = (value) => JSON.parse(JSON.stringify(value));
 
@@ -73,15 +74,7 @@ export function createFakeServer() {
   function createHousehold(ownerId, name = 'Home', records = {}) {
     const id = `household-${households.size + 1}`;
     households.set(id, {
-      document: {
-        id,
-        name,
-        currency: 'SEK',
-        invite_code: `ABCDEFG${households.size + 2}`,
-        trial_started_at: Date.now(),
-        subscription_status: 'trial',
-        subscription_expires_at: null,
-      },
+      document: buildHousehold({ id, name, invite_code: `ABCDEFG${households.size + 2}` }),
       version: 0,
       records: Object.fromEntries(COLLECTION_NAMES.map((each) => [each, new Map()])),
       receipts: new Map(),

@@ -13,15 +13,12 @@ import {
   buildItem,
   buildItemEvent,
   buildItemFields,
+  buildList,
   buildMealLine,
   buildMealPlan,
 } from '@/test/support/builders';
 
 setUpRulesEnvironment();
-
-function buildList(length, buildElement) {
-  return Array.from({ length }, (_, index) => buildElement(index));
-}
 
 describe('a subscription after the trial', () => {
   test.each([

@@ -4,10 +4,10 @@ import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, setLogLevel, writeBatch } from 'firebase/firestore';
 
-import { MILLISECONDS_PER_DAY } from '@/lib/domain/dates';
 import {
   buildFoodType,
   buildFreezer,
+  buildHousehold,
   buildItem,
   buildItemEvent,
   buildMealPlan,
@@ -119,15 +119,11 @@ export async function seedHousehold({
     buildProfile(getUserId('owner'), id, 'owner'),
     buildProfile(getUserId('otherMember'), id, 'member'),
   ];
-  const household = {
+  const household = buildHousehold({
     id,
-    name: 'Home',
-    currency: 'SEK',
-    invite_code: 'ABCD2345',
-    trial_started_at: Math.round(Date.now() - trialAgeDays * MILLISECONDS_PER_DAY),
-    subscription_status: 'trial',
+    trialAgeDays,
     subscription_expires_at: subscriptionExpiresAt,
-  };
+  });
   const defaultRecords = Object.fromEntries(
     Object.entries(RECORD_BUILDERS).map(([name, buildRecord]) => [name, [buildRecord()]]),
   );

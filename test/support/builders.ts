@@ -1,6 +1,24 @@
+import { MILLISECONDS_PER_DAY } from '@/lib/domain/dates';
 import { COLLECTION_NAMES } from '@/lib/domain/records/householdData';
 
 const METADATA = { version: 1, is_deleted: false, updated_at: 1000, updated_by: 'owner' };
+
+export function buildList(length: number, buildElement) {
+  return Array.from({ length }, (_, index) => buildElement(index));
+}
+
+export function buildHousehold({ trialAgeDays = 0, ...overrides } = {}) {
+  return {
+    id: 'home',
+    name: 'Home',
+    currency: 'SEK',
+    invite_code: 'ABCD2345',
+    trial_started_at: Math.round(Date.now() - trialAgeDays * MILLISECONDS_PER_DAY),
+    subscription_status: 'trial',
+    subscription_expires_at: null,
+    ...overrides,
+  };
+}
 
 export function buildFreezer(overrides = {}) {
   const compartments = [{ id: 'top', name: 'Top' }];
@@ -22,6 +40,17 @@ export function buildFoodType(overrides = {}) {
     default_storage_months: null,
     predefined_name: null,
     predefined_unit: null,
+    ...overrides,
+  };
+}
+
+export function buildFoodReference(overrides = {}) {
+  return {
+    id: 'minced-beef',
+    name: 'Minced beef',
+    storage_months: 4,
+    default_unit: 'pack',
+    category: 'meat',
     ...overrides,
   };
 }

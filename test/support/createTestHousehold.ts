@@ -4,9 +4,8 @@ import { getAdminFirestore } from '@/dev/adminApp';
 import { createAccount, createUniqueEmail, type Account } from '@/dev/seed/accounts';
 import { addMember, writeRecords } from '@/dev/seed/households';
 import { createInitialRecords } from '@/functions/src/households/createInitialRecords';
-import { MILLISECONDS_PER_DAY } from '@/lib/domain/dates';
 import type { RecordChanges } from '@/lib/domain/records/householdData';
-import { buildFreezer } from '@/test/support/builders';
+import { buildFreezer, buildHousehold } from '@/test/support/builders';
 
 export interface TestHouseholdOptions {
   /** `foodTypes` are written over the sample foods. `freezers` defaults to that of `buildItem`. */
@@ -31,15 +30,8 @@ export async function createTestHousehold({
   const owner = await createAccount();
   const householdId = randomUUID();
   const reference = getAdminFirestore().collection('households').doc(householdId);
-  await reference.set({
-    id: householdId,
-    name: 'Home',
-    currency: 'SEK',
-    invite_code: householdId.slice(0, 8).toUpperCase(),
-    trial_started_at: Date.now() - trialAgeDays * MILLISECONDS_PER_DAY,
-    subscription_status: 'trial',
-    subscription_expires_at: null,
-  });
+  const inviteCode = householdId.slice(0, 8).toUpperCase();
+  await reference.set(buildHousehold({ id: householdId, invite_code: inviteCode, trialAgeDays }));
   await reference.collection('sync').doc('state').set({ version: 1 });
   await addMember(householdId, owner, 'owner');
   await writeRecords(householdId, {

@@ -6,6 +6,7 @@ import {
   listRejections,
   reconnect,
   restartOffline,
+  restoreBackup,
 } from '@/test/sync/support/createFakeHousehold';
 import { loseResponse } from '@/test/sync/support/createFaultyNetwork';
 
@@ -99,10 +100,7 @@ describe('an edit that loses one field', () => {
     const backup = new Map(owner.storage.entries);
     await reconnect(owner);
 
-    await owner.kill();
-    owner.storage.restoreEntries(backup);
-    await owner.start();
-    await owner.synchronize();
+    await restoreBackup(owner, backup);
 
     expectLostNote(owner);
   });

@@ -5,12 +5,10 @@ import {
   getItem,
   listRejections,
   reconnect,
+  restoreBackup,
+  waitUntilDrained,
 } from '@/test/sync/support/createFakeHousehold';
 import { loseRequest, loseResponse, rejectWith } from '@/test/sync/support/createFaultyNetwork';
-import { waitUntil } from '@/test/sync/support/waitUntil';
-
-const waitUntilDrained = (device) =>
-  waitUntil(() => device.getState().pendingMutations.length === 0);
 
 describe('exactly once', () => {
   test('leaves 3 of 5 packs on both devices when each takes 1 offline', async () => {
@@ -100,10 +98,7 @@ describe('exactly once', () => {
     const backup = new Map(owner.storage.entries);
     await reconnect(owner);
 
-    await owner.kill();
-    owner.storage.restoreEntries(backup);
-    await owner.start();
-    await owner.synchronize();
+    await restoreBackup(owner, backup);
 
     expect([getServerItem().quantity, getItem(owner).quantity]).toEqual([3, 3]);
     expect(owner.getState().failedEdits).toEqual([]);

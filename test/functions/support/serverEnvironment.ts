@@ -8,6 +8,7 @@ import { logger } from 'firebase-functions';
 import { sandboxVerifier } from '@/dev/functions/sandboxVerifier';
 import { createFunctions } from '@/functions/src/createFunctions';
 import { MILLISECONDS_PER_DAY } from '@/lib/domain/dates';
+import { buildHousehold } from '@/test/support/builders';
 
 const REAL_TIMER_APIS = [
   'hrtime',
@@ -109,15 +110,10 @@ export async function seedHousehold({ memberCount = 0, trialAgeDays = 0 } = {}) 
   const users = await Promise.all(Array.from({ length: memberCount + 1 }, () => createUser()));
   const database = getFirestore();
   const batch = database.batch();
-  batch.set(database.doc(`households/${id}`), {
-    id,
-    name: 'Home',
-    currency: 'SEK',
-    invite_code: inviteCode,
-    trial_started_at: Date.now() - trialAgeDays * MILLISECONDS_PER_DAY,
-    subscription_status: 'trial',
-    subscription_expires_at: null,
-  });
+  batch.set(
+    database.doc(`households/${id}`),
+    buildHousehold({ id, invite_code: inviteCode, trialAgeDays }),
+  );
   batch.set(database.doc(`households/${id}/sync/state`), { version: 1 });
   batch.set(database.doc(`households/${id}/items/beef`), { id: 'beef' });
   users.forEach((user, index) =>

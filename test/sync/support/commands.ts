@@ -1,15 +1,10 @@
-import { buildItemFields } from '@/test/support/builders';
-
-const FOOD = {
-  id: 'minced-beef',
-  name: 'Minced beef',
-  storage_months: 4,
-  default_unit: 'pack',
-  category: 'meat',
-};
+import { buildFoodReference, buildItemFields } from '@/test/support/builders';
 
 export function buildAddCommand(id: string, overrides = {}) {
-  return { type: 'addItem', arguments: { id, food: FOOD, fields: buildItemFields(overrides) } };
+  return {
+    type: 'addItem',
+    arguments: { id, food: buildFoodReference(), fields: buildItemFields(overrides) },
+  };
 }
 
 export function buildTakeOutCommand(quantity: number | null = 1, itemId = 'beef') {

@@ -3,6 +3,7 @@ import { TRIAL_DAYS } from '@/lib/domain/getEntitlement';
 import { createFakeServer } from '@/test/fakes/createFakeServer';
 import { buildFoodType, buildFreezer, buildItem } from '@/test/support/builders';
 import { createSimulatedDevice } from '@/test/sync/support/createSimulatedDevice';
+import { waitUntil } from '@/test/sync/support/waitUntil';
 
 const devices = [];
 
@@ -76,4 +77,16 @@ export async function restartOffline(device) {
 export async function reconnect(device) {
   device.setOnline(true);
   await device.synchronize();
+}
+
+/** Restarts the device from `backup`, an earlier copy of its storage entries. */
+export async function restoreBackup(device, backup) {
+  await device.kill();
+  device.storage.restoreEntries(backup);
+  await device.start();
+  await device.synchronize();
+}
+
+export function waitUntilDrained(device) {
+  return waitUntil(() => device.getState().pendingMutations.length === 0);
 }

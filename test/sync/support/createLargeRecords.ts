@@ -9,6 +9,7 @@ import {
   buildItem,
   buildItemEvent,
   buildItemFields,
+  buildList,
   buildMealLine,
   buildMealPlan,
   buildStockRule,
@@ -18,11 +19,7 @@ const EVENT_COUNT = 10_000;
 const MEAL_COUNT = 1200;
 const USER_IDS = ['Xk3mPq9ZrT1vB7nW5cY2aLdE8fGh', 'Qw8eRt2YuI6oPa4SdF0gHj1KlZxC'];
 
-function createList<Element>(length: number, createElement: (index: number) => Element) {
-  return Array.from({ length }, (_, index) => createElement(index));
-}
-
-function getCyclic<Element>(elements: Element[], index: number): Element {
+function selectElement<Element>(elements: Element[], index: number): Element {
   return getElementCyclic(elements, index * 7);
 }
 
@@ -33,11 +30,11 @@ export function createLargeRecords(itemCount: number = LIMITS.itemCount) {
   const createMetadata = (index: number) => ({
     id: randomUUID(),
     updated_at: now - index * 1000,
-    updated_by: getCyclic(USER_IDS, index),
+    updated_by: selectElement(USER_IDS, index),
   });
-  const compartments = createList(10, (index) => ({ id: randomUUID(), name: `Drawer ${index}` }));
+  const compartments = buildList(10, (index) => ({ id: randomUUID(), name: `Drawer ${index}` }));
   const freezer = buildFreezer({ compartments });
-  const foodTypes = createList(LIMITS.foodTypeCount, (index) =>
+  const foodTypes = buildList(LIMITS.foodTypeCount, (index) =>
     buildFoodType({
       ...createMetadata(index),
       name: `Frozen food ${index}`,
@@ -46,8 +43,8 @@ export function createLargeRecords(itemCount: number = LIMITS.itemCount) {
   );
   const createItemFields = (index: number) =>
     buildItemFields({
-      food_type_id: getCyclic(foodTypes, index).id,
-      compartment_id: getCyclic(compartments, index).id,
+      food_type_id: selectElement(foodTypes, index).id,
+      compartment_id: selectElement(compartments, index).id,
       quantity: 1 + (index % 9),
       unit_price: 10 + (index % 500) / 10,
       frozen_on: getPastDate(index),
@@ -57,30 +54,30 @@ export function createLargeRecords(itemCount: number = LIMITS.itemCount) {
   return {
     freezers: [freezer],
     foodTypes,
-    items: createList(itemCount, (index) =>
+    items: buildList(itemCount, (index) =>
       buildItem({ ...createMetadata(index), ...createItemFields(index) }),
     ),
     stockRules: foodTypes.map(({ id }, index) =>
       buildStockRule({ ...createMetadata(index), food_type_id: id }),
     ),
-    mealPlans: createList(MEAL_COUNT, (index) =>
+    mealPlans: buildList(MEAL_COUNT, (index) =>
       buildMealPlan({
         ...createMetadata(index),
         date: getPastDate(index),
         status: 'cooked',
-        lines: createList(3, () =>
+        lines: buildList(3, () =>
           buildMealLine({ item_id: randomUUID(), food_type_id: randomUUID() }),
         ),
       }),
     ),
-    itemEvents: createList(EVENT_COUNT, (index) =>
+    itemEvents: buildList(EVENT_COUNT, (index) =>
       buildItemEvent({
         ...createMetadata(index),
         item_id: randomUUID(),
         item: createItemFields(index),
-        food_name: getCyclic(foodTypes, index).name,
+        food_name: selectElement(foodTypes, index).name,
         occurred_at: now - index * 1000,
-        author_id: getCyclic(USER_IDS, index),
+        author_id: selectElement(USER_IDS, index),
       }),
     ),
   };

@@ -1,8 +1,10 @@
-import { buildFoodType, buildItem, buildItemFields } from '@/test/support/builders';
 import {
   buildFoodReference,
-  createReducerHarness,
-} from '@/test/unit/mutations/createReducerHarness';
+  buildFoodType,
+  buildItem,
+  buildItemFields,
+} from '@/test/support/builders';
+import { createReducerHarness } from '@/test/unit/mutations/createReducerHarness';
 
 function buildNewItem({ food = {}, fields = {} } = {}) {
   return { id: 'new', food: buildFoodReference(food), fields: buildItemFields(fields) };

@@ -41,14 +41,3 @@ export function createReducerHarness(records = {}) {
 export function buildRemoval(quantity, { unit = 'pack', reason = 'taken_out' } = {}) {
   return { reason, amounts: [{ item_id: 'beef', quantity, unit }] };
 }
-
-export function buildFoodReference(overrides = {}) {
-  return {
-    id: 'minced-beef',
-    name: 'Minced beef',
-    storage_months: 4,
-    default_unit: 'pack',
-    category: 'meat',
-    ...overrides,
-  };
-}

@@ -1,8 +1,10 @@
-import { buildFoodType, buildItem, buildStockRule } from '@/test/support/builders';
 import {
   buildFoodReference,
-  createReducerHarness,
-} from '@/test/unit/mutations/createReducerHarness';
+  buildFoodType,
+  buildItem,
+  buildStockRule,
+} from '@/test/support/builders';
+import { createReducerHarness } from '@/test/unit/mutations/createReducerHarness';
 
 const EDITED_PREDEFINED_FOOD = buildFoodType({
   name: 'Mince',

@@ -1,8 +1,5 @@
-import { buildStockRule } from '@/test/support/builders';
-import {
-  buildFoodReference,
-  createReducerHarness,
-} from '@/test/unit/mutations/createReducerHarness';
+import { buildFoodReference, buildStockRule } from '@/test/support/builders';
+import { createReducerHarness } from '@/test/unit/mutations/createReducerHarness';
 
 function createSecondRule(unit) {
   const { runCommand } = createReducerHarness({ stockRules: [buildStockRule({ unit: 'pack' })] });
