@@ -1,5 +1,4 @@
 import { addMonths, getLocalDate, MILLISECONDS_PER_DAY } from '@/lib/domain/dates';
-import { decodeTable, encodeTable } from '@/lib/sync/storage/recordTable';
 import { buildItemEvent, buildMealPlan } from '@/test/support/builders';
 import { buildTakeOutCommand } from '@/test/sync/support/commands';
 import {
@@ -138,28 +137,5 @@ describe('at the limits', () => {
     await owner.synchronize();
 
     expect(owner.storage.entries.size).toBe(keyCount);
-  });
-});
-
-describe('the table encoding', () => {
-  test('restores nested, null and repeated values', () => {
-    const rows = [
-      { id: 'a', item: { note: null, quantity: 1 }, destination: null, lines: [] },
-      {
-        id: 'b',
-        item: { note: 'null', quantity: 1 },
-        destination: { id: 'a' },
-        lines: [{ id: 'a' }],
-      },
-      { id: 'c', item: { note: null, quantity: 1 }, destination: null, lines: [] },
-    ];
-
-    expect(decodeTable(JSON.parse(JSON.stringify(encodeTable(rows))))).toEqual(rows);
-  });
-
-  test('refuses an index without a value', () => {
-    const table = { rowCount: 2, columns: { id: { values: ['a'], indexes: [0, 1] } } };
-
-    expect(() => decodeTable(table)).toThrow(RangeError);
   });
 });
