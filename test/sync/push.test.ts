@@ -102,7 +102,7 @@ describe('exactly once', () => {
     expect(owner.getState().failedEdits).toEqual([]);
   });
 
-  test('keeps the list, shows the banner and syncs once later when every request times out', async () => {
+  test('keeps the list and shows the banner when every request times out', async () => {
     const { owner } = await createFakeHousehold();
     owner.network.setOnline(false);
 
@@ -110,6 +110,13 @@ describe('exactly once', () => {
     await owner.enqueueCommands(buildAddCommand('peas'));
     expect([...owner.getState().data.items.keys()]).toEqual(['beef', 'peas']);
     expect(owner.getState().isOffline).toBe(true);
+  });
+
+  test('sends an edit once when the requests stop timing out', async () => {
+    const { owner } = await createFakeHousehold();
+    owner.network.setOnline(false);
+    await owner.synchronize();
+    await owner.enqueueCommands(buildAddCommand('peas'));
 
     owner.network.setOnline(true);
     await waitUntilDrained(owner);

@@ -15,12 +15,16 @@ function parseForm({ quantity = '1', freeQuantity = 2, ...overrides }) {
   return createMealFormSchema(() => freeQuantity, formatter).safeParse({ ...values, ...overrides });
 }
 
-test('reads a decimal comma and stores a blank title as null', () => {
-  expect(parseForm({ quantity: '1,5', title: ' ' }).data).toMatchObject({
-    title: null,
-    lead_hours: 24,
-    lines: [{ quantity: 1.5 }],
-  });
+test('reads a decimal comma', () => {
+  expect(parseForm({ quantity: '1,5' }).data.lines).toMatchObject([{ quantity: 1.5 }]);
+});
+
+test('stores a blank title as null', () => {
+  expect(parseForm({ title: ' ' }).data.title).toBeNull();
+});
+
+test('starts with a lead time of 24 hours', () => {
+  expect(parseForm({}).data.lead_hours).toBe(24);
 });
 
 test.each([
