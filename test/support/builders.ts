@@ -3,7 +3,7 @@ import { COLLECTION_NAMES } from '@/lib/domain/records/householdData';
 
 const METADATA = { version: 1, is_deleted: false, updated_at: 1000, updated_by: 'owner' };
 
-export function buildList(length: number, buildElement) {
+export function buildList<Element>(length: number, buildElement: (index: number) => Element) {
   return Array.from({ length }, (_, index) => buildElement(index));
 }
 
