@@ -43,9 +43,7 @@ describe('exactly once', () => {
     const shownQuantities = new Set();
     owner
       .getClient()
-      .store.activateSubscription(({ data }) =>
-        shownQuantities.add(data.items.get('beef').quantity),
-      );
+      .store.subscribe(({ data }) => shownQuantities.add(data.items.get('beef').quantity));
     owner.network.interceptNext('writeCommit', loseResponse);
 
     await owner.enqueueCommands(buildTakeOutCommand());
