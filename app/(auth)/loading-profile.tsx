@@ -9,7 +9,7 @@ import { useSession, useSessionState } from '@/hooks/useSession';
 export default function LoadingProfileScreen() {
   const session = useSession();
   const sessionState = useSessionState();
-  const runRequest = useRequestWithToast();
+  const runRequestWithToast = useRequestWithToast();
 
   if (sessionState.status === 'loadingProfile' && sessionState.hasFailed) {
     return (
@@ -18,7 +18,7 @@ export default function LoadingProfileScreen() {
           icon="cloud-offline-outline"
           title="Can’t reach your household"
           message="Signing in needs a connection. Check your network and try again."
-          onRetry={() => runRequest(session.refreshUser)}
+          onRetry={() => runRequestWithToast(session.refreshUser)}
         />
         <AccountLinks />
       </ScrollScreen>

@@ -10,20 +10,20 @@ import { useSession } from '@/hooks/useSession';
 /** The ways out for a user who has an account but no household, and so no Settings. */
 export function AccountLinks() {
   const session = useSession();
-  const runRequest = useRequestWithToast();
-  const confirm = useConfirm();
+  const runRequestWithToast = useRequestWithToast();
+  const askConfirmation = useConfirm();
 
   async function signOut() {
     // An expired sign-in leaves its queue in storage, which is not read before the profile.
     const isConfirmed =
       session.store.getState().status !== 'loadingProfile' ||
-      (await confirm({
+      (await askConfirmation({
         title: 'Sign out?',
         message: 'Any changes that haven’t synced will be lost.',
         confirmLabel: 'Sign out anyway',
         isDestructive: true,
       }));
-    if (isConfirmed) await runRequest(() => session.signOut());
+    if (isConfirmed) await runRequestWithToast(() => session.signOut());
   }
 
   return (

@@ -16,10 +16,10 @@ const CATEGORY_OPTIONS = FOOD_CATEGORIES.map((category) => ({
 }));
 
 export function CategoryRow({ value, onChange }: CategoryRowProps) {
-  const choose = useChoice();
+  const chooseOption = useChoice();
 
   async function chooseCategory() {
-    const category = await choose({
+    const category = await chooseOption({
       title: 'Category',
       options: CATEGORY_OPTIONS,
       selectedValue: value,

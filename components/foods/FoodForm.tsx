@@ -39,7 +39,7 @@ export function FoodForm({ initialFood, foodType }: FoodFormProps) {
     defaultValues: createFoodFormValues(original),
   });
   const values = useWatch({ control, compute: (formValues) => formValues });
-  const submitForm = useSubmitOnce(handleSubmit);
+  const submitOnce = useSubmitOnce(handleSubmit);
   const leaveWithoutAsking = useDiscardGuard(formState.isDirty);
 
   async function saveFood(fields: FoodTypeFields): Promise<boolean> {
@@ -72,7 +72,7 @@ export function FoodForm({ initialFood, foodType }: FoodFormProps) {
               onPress={() => void deleteAndClose(foodType)}
             />
           )}
-          <Button label="Save" onPress={() => submitForm(saveFood)} />
+          <Button label="Save" onPress={() => submitOnce(saveFood)} />
         </BottomActionBar>
       }
     >

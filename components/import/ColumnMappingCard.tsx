@@ -34,7 +34,7 @@ function describeColumn({ headers, rows }: ImportTable, columnIndex: number) {
 }
 
 export function ColumnMappingCard({ table, mapping, onChange }: ColumnMappingCardProps) {
-  const choose = useChoice();
+  const chooseOption = useChoice();
   const [isExpanded, setIsExpanded] = useState(!table.headers || mapping.name === undefined);
   const columns = Array.from({ length: table.columnCount }, (_, index) =>
     describeColumn(table, index),
@@ -44,7 +44,7 @@ export function ColumnMappingCard({ table, mapping, onChange }: ColumnMappingCar
     .map(({ title }) => title);
 
   async function changeField(columnIndex: number, title: string) {
-    const value = await choose({
+    const value = await chooseOption({
       title: `What is in “${title}”?`,
       options: [IGNORED_OPTION, ...FIELD_OPTIONS],
       selectedValue: findMappedField(mapping, columnIndex) ?? IGNORED_OPTION.value,

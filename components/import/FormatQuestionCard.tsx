@@ -15,12 +15,12 @@ type FormatQuestionCardProps = {
 
 /** Shows all options until one is chosen, and then a single row that changes the answer. */
 export function FormatQuestionCard({ question, answer, onAnswer }: FormatQuestionCardProps) {
-  const choose = useChoice();
+  const chooseOption = useChoice();
   const { prompt, title, options } = describeQuestion(question, useFormatter());
   const selectedOption = options.find(({ value }) => value === answer);
 
   async function changeAnswer() {
-    const value = await choose({ title: prompt, options, selectedValue: answer });
+    const value = await chooseOption({ title: prompt, options, selectedValue: answer });
     if (value !== null) onAnswer(value);
   }
 

@@ -22,7 +22,7 @@ export function FreezerAssignmentCard({
   hasFreezerColumn,
   onChoose,
 }: FreezerAssignmentCardProps) {
-  const choose = useChoice();
+  const chooseOption = useChoice();
   const freezers = useFreezers();
   const isOwner = useIsOwner();
 
@@ -32,7 +32,7 @@ export function FreezerAssignmentCard({
       isOwner && sourceName
         ? [{ value: NEW_FREEZER_VALUE, label: `Create ${quoteText(sourceName)}` }]
         : [];
-    const value = await choose({
+    const value = await chooseOption({
       title: 'Which freezer?',
       options: [...existingOptions, ...newOptions],
       selectedValue: freezer.isNew ? NEW_FREEZER_VALUE : freezer.id,

@@ -16,12 +16,12 @@ const STATUS_CHIPS = [
 export function FilterChips({ view }: { view: InventoryView }) {
   const { filters, freezerEntries, entriesByStatus } = view;
   const { formatCount, formatNumber } = useFormatter();
-  const choose = useChoice();
+  const chooseOption = useChoice();
   const categoryLabel = filters.category && CATEGORY_LABELS[filters.category];
 
   async function chooseCategory() {
     const counts = countEntriesByCategory(freezerEntries);
-    const choice = await choose<FoodCategory | 'all'>({
+    const choice = await chooseOption<FoodCategory | 'all'>({
       title: 'Category',
       selectedValue: filters.category ?? 'all',
       options: [

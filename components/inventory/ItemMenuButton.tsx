@@ -30,11 +30,11 @@ const DELETE_OPTION: MenuOption = {
 
 export function ItemMenuButton({ entry }: { entry: InventoryEntry }) {
   const actions = useItemActions();
-  const choose = useChoice();
+  const chooseOption = useChoice();
   const isExpired = getExpiryStatus(calculateDaysLeft(entry.bestBefore, useToday())) === 'expired';
 
   async function openMenu() {
-    const actionName = await choose({
+    const actionName = await chooseOption({
       title: entry.name,
       options: isExpired
         ? [DISCARD_OPTION, MOVE_OPTION, DELETE_OPTION]

@@ -18,12 +18,12 @@ interface AddItemFormProps {
 
 export function AddItemForm({ itemId, initialValues, onAddMore }: AddItemFormProps) {
   const form = useItemForm(initialValues);
-  const submitForm = useSubmitOnce(form.handleSubmit);
+  const submitOnce = useSubmitOnce(form.handleSubmit);
   const { addItem } = useSaveItem();
   const leaveWithoutAsking = useDiscardGuard(form.formState.isDirty);
 
   function saveItem(onSaved: (frozenOn: string) => void) {
-    return submitForm(async (output) => {
+    return submitOnce(async (output) => {
       const isSaved = await addItem({ ...output, id: itemId });
       if (isSaved) onSaved(output.fields.frozen_on);
       return isSaved;

@@ -34,14 +34,14 @@ export function EditItemForm({ entry }: { entry: InventoryEntry }) {
     [original, formatter],
   );
   const form = useItemForm(initialValues, isPlanned ? original.item.unit : null);
-  const submitForm = useSubmitOnce(form.handleSubmit);
+  const submitOnce = useSubmitOnce(form.handleSubmit);
   const { isDirty, isSubmitting } = form.formState;
   const leaveWithoutAsking = useDiscardGuard(isDirty);
   // The form follows the record until the first change; from then on, `original` is the edit's base.
   if (entry !== original && !isDirty) setOriginal(entry);
 
   function saveItem() {
-    return submitForm(async (output) => {
+    return submitOnce(async (output) => {
       const isSaved = await editItem(original.item, output);
       if (isSaved) leaveWithoutAsking();
       return isSaved;

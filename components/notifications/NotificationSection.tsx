@@ -15,7 +15,7 @@ const EXACT_ALARM_SETTINGS_INTENT = 'android.settings.REQUEST_SCHEDULE_EXACT_ALA
 
 export function NotificationSection() {
   const updatePreferences = useUpdatePreferences();
-  const runRequest = useRequestWithToast();
+  const runRequestWithToast = useRequestWithToast();
   const needsAlarmPermission =
     Platform.OS === 'android' && Platform.Version >= EXACT_ALARM_OPT_IN_API_LEVEL;
 
@@ -49,7 +49,9 @@ export function NotificationSection() {
             icon="time-outline"
             title="Get reminders on time"
             subtitle="Allow “Alarms & reminders” for Rimfrost, or they can be an hour late"
-            onPress={() => runRequest(() => Linking.sendIntent(EXACT_ALARM_SETTINGS_INTENT))}
+            onPress={() =>
+              runRequestWithToast(() => Linking.sendIntent(EXACT_ALARM_SETTINGS_INTENT))
+            }
           />
         )}
       </RowGroup>

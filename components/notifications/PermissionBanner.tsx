@@ -7,7 +7,7 @@ import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 /** Offers the way to allow notifications. Renders nothing once they are allowed. */
 export function PermissionBanner() {
   const { status, requestPermission } = useNotificationPermission();
-  const runRequest = useRequestWithToast();
+  const runRequestWithToast = useRequestWithToast();
 
   if (status === 'denied') {
     return (
@@ -15,7 +15,7 @@ export function PermissionBanner() {
         tone="expiring"
         icon="notifications-off-outline"
         message="Notifications are turned off."
-        action={{ label: 'Open settings', onPress: () => runRequest(openSettings) }}
+        action={{ label: 'Open settings', onPress: () => runRequestWithToast(openSettings) }}
       />
     );
   }

@@ -12,7 +12,7 @@ const EXTERNAL_LINK_ICON = <Icon name="open-outline" size={18} tone="secondary" 
 
 export function AboutSection() {
   const { legalLinks } = useServices();
-  const runRequest = useRequestWithToast();
+  const runRequestWithToast = useRequestWithToast();
 
   return (
     <Section title="About">
@@ -22,14 +22,14 @@ export function AboutSection() {
           icon="shield-checkmark-outline"
           title="Privacy policy"
           accessory={EXTERNAL_LINK_ICON}
-          onPress={() => runRequest(() => openURL(legalLinks.privacyPolicyUrl))}
+          onPress={() => runRequestWithToast(() => openURL(legalLinks.privacyPolicyUrl))}
         />
         <ListRow
           role="link"
           icon="document-text-outline"
           title="Terms of use"
           accessory={EXTERNAL_LINK_ICON}
-          onPress={() => runRequest(() => openURL(legalLinks.termsUrl))}
+          onPress={() => runRequestWithToast(() => openURL(legalLinks.termsUrl))}
         />
         <ListRow
           icon="heart-outline"

@@ -15,7 +15,7 @@ export function AccountSection() {
   const { store } = useHouseholdClient();
   const { formatCount } = useFormatter();
   const askConfirmation = useConfirm();
-  const runRequest = useRequestWithToast();
+  const runRequestWithToast = useRequestWithToast();
 
   function describeUnsyncedEdits(): string | null {
     const { pendingMutations, failedEdits } = store.getState();
@@ -34,7 +34,7 @@ export function AccountSection() {
         confirmLabel: 'Sign out anyway',
         isDestructive: true,
       }));
-    if (isConfirmed) await runRequest(session.signOut);
+    if (isConfirmed) await runRequestWithToast(session.signOut);
   }
 
   async function leaveHousehold() {
@@ -45,7 +45,7 @@ export function AccountSection() {
       confirmLabel: state.members.length > 1 ? 'Leave' : 'Leave and delete',
       isDestructive: true,
     });
-    if (isConfirmed) await runRequest(session.leaveHousehold);
+    if (isConfirmed) await runRequestWithToast(session.leaveHousehold);
   }
 
   return (

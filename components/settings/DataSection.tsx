@@ -8,7 +8,7 @@ import { useExportInventory } from '@/hooks/useExportInventory';
 export function DataSection() {
   const openForm = useOpenForm();
   const exportInventory = useExportInventory();
-  const runRequest = useRequestWithToast();
+  const runRequestWithToast = useRequestWithToast();
 
   return (
     <Section title="Your list">
@@ -23,7 +23,7 @@ export function DataSection() {
           icon="share-outline"
           title="Export inventory"
           subtitle="As a CSV file"
-          onPress={() => runRequest(exportInventory)}
+          onPress={() => runRequestWithToast(exportInventory)}
         />
       </RowGroup>
     </Section>

@@ -15,7 +15,7 @@ export function InviteCard() {
   const { name, invite_code: inviteCode } = useHousehold((state) => state.household);
   const isOwner = useIsOwner();
   const askConfirmation = useConfirm();
-  const runRequest = useRequestWithToast();
+  const runRequestWithToast = useRequestWithToast();
   const groupedCode = `${inviteCode.slice(0, 4)} ${inviteCode.slice(4)}`;
   const invitation = `Join ${name} in Rimfrost to share our freezers. Create an account, choose “Join with code” and enter ${groupedCode}.`;
 
@@ -26,7 +26,7 @@ export function InviteCard() {
       confirmLabel: 'Replace code',
     });
     if (!isConfirmed) return;
-    await runRequest(
+    await runRequestWithToast(
       () => backend.callFunction('regenerateInvite', { currentCode: inviteCode }),
       'The invite code was replaced',
     );
@@ -49,7 +49,9 @@ export function InviteCard() {
           icon="copy-outline"
           label="Copy"
           accessibilityLabel="Copy invite code"
-          onPress={() => runRequest(() => setStringAsync(inviteCode), 'Invite code copied')}
+          onPress={() =>
+            runRequestWithToast(() => setStringAsync(inviteCode), 'Invite code copied')
+          }
           style={styles.button}
         />
         <Button
@@ -57,7 +59,7 @@ export function InviteCard() {
           icon="share-outline"
           label="Share"
           accessibilityLabel="Share invite code"
-          onPress={() => runRequest(() => Share.share({ message: invitation }))}
+          onPress={() => runRequestWithToast(() => Share.share({ message: invitation }))}
           style={styles.button}
         />
       </View>

@@ -18,7 +18,7 @@ export function MembersSection() {
   const userId = useHousehold((state) => state.profile.id);
   const isOwner = useIsOwner();
   const askConfirmation = useConfirm();
-  const runRequest = useRequestWithToast();
+  const runRequestWithToast = useRequestWithToast();
 
   async function removeMember({ id, display_name }: UserProfile) {
     const isConfirmed = await askConfirmation({
@@ -28,7 +28,7 @@ export function MembersSection() {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await runRequest(
+    await runRequestWithToast(
       () => backend.callFunction('removeMember', { userId: id }),
       `${display_name} was removed`,
     );

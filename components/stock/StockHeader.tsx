@@ -20,7 +20,7 @@ interface StockHeaderProps {
 
 export function StockHeader({ view, ruleCount, shortLevels }: StockHeaderProps) {
   const formatter = useFormatter();
-  const runRequest = useRequestWithToast();
+  const runRequestWithToast = useRequestWithToast();
   const shortCount = shortLevels.length;
 
   function describeStatus(): string {
@@ -30,7 +30,9 @@ export function StockHeader({ view, ruleCount, shortLevels }: StockHeaderProps) 
   }
 
   function shareList() {
-    return runRequest(() => Share.share({ message: formatShoppingList(shortLevels, formatter) }));
+    return runRequestWithToast(() =>
+      Share.share({ message: formatShoppingList(shortLevels, formatter) }),
+    );
   }
 
   return (

@@ -18,7 +18,7 @@ export function SubscriptionSection() {
   const entitlement = useEntitlement();
   const hasEverSubscribed = useHasEverSubscribed();
   const { formatDate } = useFormatter();
-  const runRequest = useRequestWithToast();
+  const runRequestWithToast = useRequestWithToast();
 
   return (
     <Section title="Subscription">
@@ -60,7 +60,7 @@ export function SubscriptionSection() {
             title="Manage subscription"
             subtitle="Whoever pays can change or cancel it"
             accessory={<Icon name="open-outline" size={18} tone="secondary" />}
-            onPress={() => runRequest(() => openURL(STORE.subscriptionsUrl))}
+            onPress={() => runRequestWithToast(() => openURL(STORE.subscriptionsUrl))}
           />
         )}
       </RowGroup>

@@ -11,7 +11,7 @@ import type { SubscriptionOffer } from '@/lib/services/Billing';
 
 export function SubscriptionTerms({ offer }: { offer: SubscriptionOffer | null }) {
   const { legalLinks } = useServices();
-  const runRequest = useRequestWithToast();
+  const runRequestWithToast = useRequestWithToast();
   const links = [
     { label: 'Privacy policy', url: legalLinks.privacyPolicyUrl },
     { label: 'Terms of use', url: legalLinks.termsUrl },
@@ -30,7 +30,7 @@ export function SubscriptionTerms({ offer }: { offer: SubscriptionOffer | null }
             key={label}
             role="link"
             aria-label={label}
-            onPress={() => runRequest(() => openURL(url))}
+            onPress={() => runRequestWithToast(() => openURL(url))}
             style={styles.link}
           >
             <AppText variant="smallStrong" tone="primary">

@@ -147,13 +147,16 @@ test('a button ignores presses while its action is pending', async () => {
 test('a choice resolves to the value of the pressed option', async () => {
   const onResult = jest.fn();
   renderModal(function ChoiceButton() {
-    const choose = useChoice();
+    const chooseOption = useChoice();
     const options = [
       { value: 'top', label: 'Top' },
       { value: 'basket', label: 'Basket' },
     ];
     return (
-      <Button label="Move" onPress={() => choose({ title: 'Where', options }).then(onResult)} />
+      <Button
+        label="Move"
+        onPress={() => chooseOption({ title: 'Where', options }).then(onResult)}
+      />
     );
   });
 
@@ -164,11 +167,11 @@ test('a choice resolves to the value of the pressed option', async () => {
 });
 
 function DeleteButton({ onResult }) {
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   return (
     <Button
       label="Delete"
-      onPress={() => confirm({ title: 'Delete it?', confirmLabel: 'Yes' }).then(onResult)}
+      onPress={() => askConfirmation({ title: 'Delete it?', confirmLabel: 'Yes' }).then(onResult)}
     />
   );
 }

@@ -21,8 +21,8 @@ import type { InventoryEntry } from '@/lib/domain/inventoryEntries';
 
 export default function ItemScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const isClosing = useCloseOnRemoval(id);
-  if (isClosing) return <Screen />;
+  const isRemoved = useCloseOnRemoval(id);
+  if (isRemoved) return <Screen />;
 
   return (
     <ItemLoader itemId={id} leading="back">

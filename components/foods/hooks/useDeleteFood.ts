@@ -11,13 +11,13 @@ export function useDeleteFood(): (foodType: FoodType) => Promise<boolean> {
   const { store } = useHouseholdClient();
   const formatter = useFormatter();
   const runCommands = useRunCommands();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
 
   return async function deleteFood(foodType) {
     const usage = describeFoodUsage(foodType.id, store.getState().data, formatter);
     if (usage !== null) {
       const title = `${foodType.name} can’t be deleted yet`;
-      await confirm({ title, message: usage, confirmLabel: 'OK', cancelLabel: null });
+      await askConfirmation({ title, message: usage, confirmLabel: 'OK', cancelLabel: null });
       return false;
     }
 

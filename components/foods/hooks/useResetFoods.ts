@@ -16,7 +16,7 @@ export function useResetFoods(): () => Promise<void> {
   const formatter = useFormatter();
   const checkWriteAccess = useWriteGuard();
   const runCommands = useRunCommands();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const showToast = useToast();
 
   return async function resetFoods() {
@@ -33,7 +33,7 @@ export function useResetFoods(): () => Promise<void> {
     );
     const foodCount = formatter.formatCount(changedFoodTypes.length, 'food');
     const dateNotice = describeRedatedItems(countRedatedItems(data, defaultMonths), formatter);
-    const isConfirmed = await confirm({
+    const isConfirmed = await askConfirmation({
       title: 'Reset to defaults?',
       message: `This undoes your changes to ${foodCount}. ${dateNotice} Foods that you added are kept.`,
       confirmLabel: 'Reset',

@@ -13,7 +13,7 @@ export function useSubmitOnce<Values extends FieldValues, Output>(
   const showToast = useToast();
   const isLocked = useRef(false);
 
-  return async function submitForm(saveRecord: (output: Output) => Promise<boolean>) {
+  return async function submitOnce(saveRecord: (output: Output) => Promise<boolean>) {
     await handleSubmit(
       async (output) => {
         if (isLocked.current) return;

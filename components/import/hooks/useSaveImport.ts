@@ -8,7 +8,7 @@ import type { ImportPlan } from '@/lib/transfer/createImportPlan';
 
 /** Returns a function that asks for confirmation, queues the import and resolves with whether it did. */
 export function useSaveImport() {
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const runCommands = useRunCommands();
   const formatter = useFormatter();
   const services = useServices();
@@ -25,7 +25,7 @@ export function useSaveImport() {
   }
 
   return async function saveImport(plan: ImportPlan, listRowCount: number): Promise<boolean> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await askConfirmation({
       title: `Import ${formatter.formatCount(plan.rows.length, 'item')}?`,
       message: createMessage(plan, listRowCount),
       confirmLabel: 'Import',

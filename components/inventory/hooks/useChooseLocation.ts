@@ -24,7 +24,7 @@ function listLocationOptions(freezer: Freezer): ChoiceOption<ItemLocation>[] {
 /** Returns a function that asks for a freezer and a compartment, and marks `current`. */
 export function useChooseLocation() {
   const householdClient = useHouseholdClient();
-  const choose = useChoice();
+  const chooseOption = useChoice();
 
   return useCallback(
     async (current?: ItemLocation, title = 'Where?'): Promise<ItemLocation | null> => {
@@ -33,7 +33,7 @@ export function useChooseLocation() {
       let options = freezers.flatMap(listLocationOptions);
 
       if (freezers.length > 1 && options.length > MAX_OPTION_COUNT) {
-        const freezer = await choose({
+        const freezer = await chooseOption({
           title,
           options: freezers.map((value) => ({ value, label: value.name, icon: 'snow-outline' })),
           selectedValue: current && freezersById.get(current.freezer_id),
@@ -45,8 +45,8 @@ export function useChooseLocation() {
 
       const selectedOption =
         current && options.find(({ value }) => isAtLocation(current, value, freezersById));
-      return choose({ title, options, selectedValue: selectedOption?.value });
+      return chooseOption({ title, options, selectedValue: selectedOption?.value });
     },
-    [householdClient, choose],
+    [householdClient, chooseOption],
   );
 }

@@ -32,8 +32,8 @@ export function useItemQuestions() {
   const householdClient = useHouseholdClient();
   const formatter = useFormatter();
   const today = useToday();
-  const choose = useChoice();
-  const confirm = useConfirm();
+  const chooseOption = useChoice();
+  const askConfirmation = useConfirm();
 
   return useMemo(() => {
     const listMealPlans = () => [...householdClient.store.getState().data.mealPlans.values()];
@@ -61,7 +61,7 @@ export function useItemQuestions() {
           subtitle: `${formatMealTime(mealPlan, today, formatter)} · ${formatter.formatQuantity(line.quantity, line.unit)}`,
           icon: 'calendar-outline',
         }));
-        return choose<MealPlan | 'none'>({
+        return chooseOption<MealPlan | 'none'>({
           title: 'Is this for a planned meal?',
           message: `If so, ${name} is counted off when you mark the meal as cooked.`,
           options: [
@@ -76,7 +76,7 @@ export function useItemQuestions() {
         const shortcuts = listAmountShortcuts(entry.item);
         if (shortcuts.length === 1) return shortcuts[0].quantity;
 
-        return choose<number | 'custom'>({
+        return chooseOption<number | 'custom'>({
           title,
           message: entry.name,
           options: [
@@ -95,7 +95,7 @@ export function useItemQuestions() {
         const mealPlans = listAffectedMeals(listMealPlans(), removals);
         if (mealPlans.length === 0) return true;
 
-        return confirm({
+        return askConfirmation({
           title: mealPlans.length === 1 ? 'A planned meal needs this' : 'Planned meals need this',
           message: `${formatMealList(mealPlans)}\n\nWhat is no longer in the freezer will be removed from the plan.`,
           confirmLabel: `${actionLabel} anyway`,
@@ -103,5 +103,5 @@ export function useItemQuestions() {
         });
       },
     };
-  }, [householdClient, formatter, today, choose, confirm]);
+  }, [householdClient, formatter, today, chooseOption, askConfirmation]);
 }

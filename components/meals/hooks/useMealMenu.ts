@@ -24,8 +24,8 @@ const THAWED_FOOD_OPTIONS: ChoiceOption<ItemRemoval['reason'] | 'none'>[] = [
 /** Returns a function that opens the meal's less common actions. */
 export function useMealMenu(mealPlan: MealPlan): () => Promise<void> {
   const checkWriteAccess = useWriteGuard();
-  const choose = useChoice();
-  const confirm = useConfirm();
+  const chooseOption = useChoice();
+  const askConfirmation = useConfirm();
   const { setThawing, cancelMeal, markNotCooked, deleteMeal } = useMealActions();
 
   /** Asks first about a thawing meal's food, which is out of the freezer but not yet deducted. */
@@ -34,7 +34,7 @@ export function useMealMenu(mealPlan: MealPlan): () => Promise<void> {
     if (status !== 'planned' || taken_out_at === null || lines.length === 0) {
       return runAction(mealPlan, null);
     }
-    const reason = await choose({
+    const reason = await chooseOption({
       title: 'What happened to the food that was taken out?',
       options: THAWED_FOOD_OPTIONS,
     });
@@ -43,7 +43,7 @@ export function useMealMenu(mealPlan: MealPlan): () => Promise<void> {
   }
 
   async function confirmDeletion() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await askConfirmation({
       title: `Delete ${getMealTitle(mealPlan)}?`,
       message: DELETION_MESSAGES[mealPlan.status],
       confirmLabel: 'Delete',
@@ -87,7 +87,7 @@ export function useMealMenu(mealPlan: MealPlan): () => Promise<void> {
       value: confirmDeletion,
     });
 
-    const runAction = await choose({ title: getMealTitle(mealPlan), options });
+    const runAction = await chooseOption({ title: getMealTitle(mealPlan), options });
     await runAction?.();
   };
 }

@@ -11,13 +11,13 @@ import { useConfirm } from '@/components/ui/hooks/useConfirm';
  */
 export function useDiscardGuard(isDirty: boolean) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const askConfirmation = useConfirm();
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
     const shouldLeave =
       isLeavingAllowed.current ||
-      (await confirm({
+      (await askConfirmation({
         title: 'Discard your changes?',
         message: 'What you entered here has not been saved.',
         confirmLabel: 'Discard',
