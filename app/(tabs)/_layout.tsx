@@ -16,18 +16,18 @@ const STOCK_OPTIONS = {
 const FOODS_OPTIONS = { title: 'Foods', tabBarIcon: createTabIcon('book', 'book-outline') };
 
 export default function TabsLayout() {
-  const belowCount = useStockLevels().filter((level) => level.shortfall > 0).length;
-  return <TabNavigator belowCount={belowCount} />;
+  const lowStockCount = useStockLevels().filter((level) => level.shortfall > 0).length;
+  return <TabNavigator lowStockCount={lowStockCount} />;
 }
 
-const TabNavigator = memo(function TabNavigator({ belowCount }: { belowCount: number }) {
+const TabNavigator = memo(function TabNavigator({ lowStockCount }: { lowStockCount: number }) {
   return (
     <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="index" options={INVENTORY_OPTIONS} />
       <Tabs.Screen name="plan" options={PLAN_OPTIONS} />
       <Tabs.Screen
         name="stock"
-        options={{ ...STOCK_OPTIONS, tabBarBadge: belowCount > 0 ? belowCount : undefined }}
+        options={{ ...STOCK_OPTIONS, tabBarBadge: lowStockCount > 0 ? lowStockCount : undefined }}
       />
       <Tabs.Screen name="foods" options={FOODS_OPTIONS} />
     </Tabs>

@@ -43,8 +43,8 @@ export function FoodForm({ initialFood, foodType }: FoodFormProps) {
   const leaveWithoutAsking = useDiscardGuard(formState.isDirty);
 
   async function saveFood(fields: FoodTypeFields): Promise<boolean> {
-    const namesake = findByName(store.getState().data.foodTypes.values(), fields.name);
-    if (namesake && namesake.id !== original.id) {
+    const existingFood = findByName(store.getState().data.foodTypes.values(), fields.name);
+    if (existingFood && existingFood.id !== original.id) {
       setError('name', { message: REJECTION_MESSAGES.duplicateFoodName }, { shouldFocus: true });
       return false;
     }

@@ -49,9 +49,9 @@ export function FoodPicker({
   }, [foodTypes, recentFoodTypes, query]);
 
   const customFood = createCustomFood(query);
-  const namesake = findByName(foodTypes, query);
+  const exactMatch = findByName(foodTypes, query);
   const nameError = foodNameSchema.safeParse(customFood.name).error?.issues[0]?.message;
-  const canCreate = !namesake && !nameError;
+  const canCreate = !exactMatch && !nameError;
 
   function changeQuery(text: string) {
     setQuery(text);
@@ -69,7 +69,7 @@ export function FoodPicker({
 
   function selectBestMatch() {
     if (!isSearching) return;
-    const bestMatch = namesake ?? matches[0];
+    const bestMatch = exactMatch ?? matches[0];
     if (bestMatch) selectFoodType(bestMatch);
     else if (canCreate) selectCustomFood();
   }
@@ -87,7 +87,7 @@ export function FoodPicker({
       <FieldError message={(isSearching && nameError) || error} />
       {isSearching && (
         <FoodSearchResults
-          matches={namesake ? [...new Set([namesake, ...matches])] : matches}
+          matches={exactMatch ? [...new Set([exactMatch, ...matches])] : matches}
           newFoodName={canCreate ? customFood.name : null}
           onSelect={selectFoodType}
           onCreate={selectCustomFood}

@@ -7,7 +7,7 @@ import { useIsReadOnly } from '@/hooks/useEntitlement';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHousehold } from '@/hooks/useHousehold';
 
-/** The strips at the top of every screen that say why a change may not have reached the others. */
+/** The banners at the top of every screen that say why a change may not have reached the others. */
 export function HouseholdBanner() {
   const { formatCount } = useFormatter();
   const pathname = usePathname();
@@ -15,13 +15,13 @@ export function HouseholdBanner() {
   const isOffline = useHousehold((state) => state.isOffline);
   const hasStorageFailure = useHousehold((state) => state.hasStorageFailure);
   const failedEditCount = useHousehold((state) => state.failedEdits.length);
-  const stripProps = { size: 'compact', isBold: true, style: styles.strip } as const;
+  const bannerProps = { size: 'compact', isBold: true, style: styles.banner } as const;
 
   return (
     <>
       {isOffline && (
         <Banner
-          {...stripProps}
+          {...bannerProps}
           tone="expiring"
           icon="cloud-offline-outline"
           message="Offline — changes will sync"
@@ -29,7 +29,7 @@ export function HouseholdBanner() {
       )}
       {hasStorageFailure && (
         <Banner
-          {...stripProps}
+          {...bannerProps}
           tone="expired"
           icon="warning-outline"
           message="This phone can’t store changes. Free up some space."
@@ -37,7 +37,7 @@ export function HouseholdBanner() {
       )}
       {failedEditCount > 0 && pathname !== '/failed-edits' && (
         <Banner
-          {...stripProps}
+          {...bannerProps}
           tone="expired"
           icon="alert-circle-outline"
           message={`${formatCount(failedEditCount, 'change')} couldn’t be saved`}
@@ -46,7 +46,7 @@ export function HouseholdBanner() {
       )}
       {isReadOnly && pathname !== '/paywall' && (
         <Banner
-          {...stripProps}
+          {...bannerProps}
           tone="primary"
           icon="lock-closed-outline"
           message="Read-only"
@@ -57,4 +57,4 @@ export function HouseholdBanner() {
   );
 }
 
-const styles = StyleSheet.create({ strip: { marginBottom: SPACING.sm } });
+const styles = StyleSheet.create({ banner: { marginBottom: SPACING.sm } });

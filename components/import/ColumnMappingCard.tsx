@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { FIELD_LABELS, truncateText } from '@/components/import/importMessages';
+import { FIELD_LABELS, MAX_CAPTION_LENGTH, truncateText } from '@/components/import/importMessages';
 import { Badge } from '@/components/ui/Badge';
 import { useChoice } from '@/components/ui/hooks/useChoice';
 import { Icon } from '@/components/ui/Icon';
@@ -62,7 +62,7 @@ export function ColumnMappingCard({ table, mapping, onChange }: ColumnMappingCar
         subtitle={
           isExpanded || ignoredTitles.length === 0
             ? undefined
-            : truncateText(`Not imported: ${ignoredTitles.join(', ')}`, 80)
+            : truncateText(`Not imported: ${ignoredTitles.join(', ')}`, MAX_CAPTION_LENGTH)
         }
         accessory={
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} tone="secondary" />

@@ -1,7 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { quoteText, ROW_NOTICE_MESSAGES, truncateText } from '@/components/import/importMessages';
+import {
+  MAX_CAPTION_LENGTH,
+  quoteText,
+  ROW_NOTICE_MESSAGES,
+  truncateText,
+} from '@/components/import/importMessages';
 import { AppText } from '@/components/ui/AppText';
 import { ArtworkTile } from '@/components/ui/ArtworkTile';
 import { Badge } from '@/components/ui/Badge';
@@ -50,7 +55,7 @@ export const PreviewItemRow = memo(function PreviewItemRow({
       compartment ? `${freezer.name}, ${compartment.name}` : freezer.name,
       `by ${formatDate(row.bestBefore, 'medium')}`,
     ]),
-    joinDetails([fields.label, fields.note && truncateText(fields.note, 80)]),
+    joinDetails([fields.label, fields.note && truncateText(fields.note, MAX_CAPTION_LENGTH)]),
   ].filter(Boolean);
 
   return (

@@ -1,4 +1,8 @@
-import { getRowProblemMessage, truncateText } from '@/components/import/importMessages';
+import {
+  getRowProblemMessage,
+  MAX_CAPTION_LENGTH,
+  truncateText,
+} from '@/components/import/importMessages';
 import { AppText } from '@/components/ui/AppText';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -19,7 +23,7 @@ export function PreviewSkippedRow({ row }: { row: SkippedRow }) {
   return (
     <ListRow
       title={`Line ${row.lineNumber}`}
-      subtitle={truncateText(row.cells.filter(Boolean).join(' · '), 80)}
+      subtitle={truncateText(row.cells.filter(Boolean).join(' · '), MAX_CAPTION_LENGTH)}
       leading={<IconTile icon={icon} tone={tone} />}
       stripeTone={tone === 'expired' ? tone : undefined}
     >

@@ -21,7 +21,7 @@ export function ProgressStep({ itemCount }: { itemCount: number }) {
   const hasRefusedRows = failedEdits.some(
     ({ mutation }) => mutation.type === 'importItems' && !earlierFailureIds.has(mutation.id),
   );
-  const items = formatCount(itemCount, 'item');
+  const itemCountText = formatCount(itemCount, 'item');
 
   return (
     <ScrollScreen
@@ -41,7 +41,7 @@ export function ProgressStep({ itemCount }: { itemCount: number }) {
       ) : (
         <EmptyState
           artworkId={isPending ? 'cloud-with-snow' : 'party-popper'}
-          title={isPending ? `${items} saved on this phone` : `${items} imported`}
+          title={isPending ? `${itemCountText} saved on this phone` : `${itemCountText} imported`}
           message={
             isPending
               ? 'You can close this. Syncing carries on, also after a restart.'

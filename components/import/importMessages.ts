@@ -5,6 +5,7 @@ import { MAX_COLUMN_COUNT } from '@/lib/transfer/table/detectLayout';
 import type { ImportField } from '@/lib/transfer/table/importFields';
 
 const MAX_QUOTE_LENGTH = 40;
+export const MAX_CAPTION_LENGTH = 80;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const RESAVE_ADVICE = 'Copy the cells and paste them here, or save it as “CSV UTF-8”.';
 

@@ -29,7 +29,7 @@ interface ItemRowProps {
   onSelect: ItemSelection['setSelected'];
 }
 
-const MARK_SIZE = 14;
+const STATUS_ICON_SIZE = 14;
 
 function listSwipeActions(entry: InventoryEntry, actions: ItemActions, isExpired: boolean) {
   const discardAction: SwipeAction = {
@@ -129,9 +129,9 @@ export const ItemRow = memo(function ItemRow({
             leading={<ArtworkTile artworkId={foodType.artwork_id} category={foodType.category} />}
             titleAccessory={
               <>
-                {isPlanned && <Icon name="calendar" size={MARK_SIZE} />}
+                {isPlanned && <Icon name="calendar" size={STATUS_ICON_SIZE} />}
                 {isPending && (
-                  <Icon name="cloud-upload-outline" size={MARK_SIZE} tone="secondary" />
+                  <Icon name="cloud-upload-outline" size={STATUS_ICON_SIZE} tone="secondary" />
                 )}
               </>
             }

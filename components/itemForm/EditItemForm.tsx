@@ -48,7 +48,7 @@ export function EditItemForm({ entry }: { entry: InventoryEntry }) {
     });
   }
 
-  async function takeOut() {
+  async function takeOutAndClose() {
     const isSaved = await takeOutItem(entry);
     // The route closes by itself once the whole item is gone.
     if (isSaved && store.getState().data.items.has(itemId)) closeRoute();
@@ -72,7 +72,7 @@ export function EditItemForm({ entry }: { entry: InventoryEntry }) {
       }
       footer={
         <BottomActionBar>
-          <Button variant="soft" label="Take out" onPress={() => void takeOut()} />
+          <Button variant="soft" label="Take out" onPress={() => void takeOutAndClose()} />
           <Button label="Save" onPress={saveItem} />
         </BottomActionBar>
       }

@@ -15,12 +15,12 @@ interface RecipeLoaderProps {
 
 /** Fills the route with the loading, offline, failed or missing state until the recipe is there. */
 export function RecipeLoader({ recipeId, leading, children }: RecipeLoaderProps) {
-  const { query, retry } = useRecipeQuery(recipeId, (client) => client.loadRecipe(recipeId));
+  const { query, retryQuery } = useRecipeQuery(recipeId, (client) => client.loadRecipe(recipeId));
 
   if (query.status !== 'loaded') {
     return (
       <ScrollScreen header={<StackHeader leading={leading} />}>
-        <RecipeQueryFallback status={query.status} onRetry={retry} />
+        <RecipeQueryFallback status={query.status} onRetry={retryQuery} />
       </ScrollScreen>
     );
   }

@@ -15,12 +15,12 @@ export function RecipeSuggestions({
   mealPlan: MealPlan;
   foods: PlannedFood[];
 }) {
-  const { query, retry } = useRecipeQuery(JSON.stringify(foods), (client) =>
+  const { query, retryQuery } = useRecipeQuery(JSON.stringify(foods), (client) =>
     client.fetchSuggestions(foods),
   );
 
   if (query.status !== 'loaded') {
-    return <RecipeQueryFallback status={query.status} onRetry={retry} />;
+    return <RecipeQueryFallback status={query.status} onRetry={retryQuery} />;
   }
   if (query.data.length === 0) {
     return (

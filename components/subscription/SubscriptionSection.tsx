@@ -2,8 +2,8 @@ import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 
 import { useRequestWithToast } from '@/components/app/hooks/useRequestWithToast';
+import { BILLING_STORE } from '@/components/subscription/billingStore';
 import { useHasEverSubscribed } from '@/components/subscription/hooks/useHasEverSubscribed';
-import { STORE } from '@/components/subscription/store';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -60,7 +60,7 @@ export function SubscriptionSection() {
             title="Manage subscription"
             subtitle="Whoever pays can change or cancel it"
             accessory={<Icon name="open-outline" size={18} tone="secondary" />}
-            onPress={() => runRequestWithToast(() => openURL(STORE.subscriptionsUrl))}
+            onPress={() => runRequestWithToast(() => openURL(BILLING_STORE.subscriptionsUrl))}
           />
         )}
       </RowGroup>

@@ -2,7 +2,7 @@ import { openURL } from 'expo-linking';
 import { StyleSheet, View } from 'react-native';
 
 import { useRequestWithToast } from '@/components/app/hooks/useRequestWithToast';
-import { STORE } from '@/components/subscription/store';
+import { BILLING_STORE } from '@/components/subscription/billingStore';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
@@ -21,7 +21,7 @@ export function SubscriptionTerms({ offer }: { offer: SubscriptionOffer | null }
     <View>
       {offer && (
         <AppText variant="small" tone="secondary" align="center">
-          {`Your ${STORE.name} account is charged ${offer.formattedPrice} now and then every ${offer.period}, unless you cancel there at least 24 hours before it renews.`}
+          {`Your ${BILLING_STORE.name} account is charged ${offer.formattedPrice} now and then every ${offer.period}, unless you cancel there at least 24 hours before it renews.`}
         </AppText>
       )}
       <View style={styles.links}>

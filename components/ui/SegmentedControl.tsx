@@ -30,7 +30,8 @@ export function SegmentedControl<Value extends string | number>({
   const segmentEnds = useRef(new Map<Value, number>());
 
   const revealSelection = useCallback(() => {
-    const overflow = (segmentEnds.current.get(value) ?? 0) + NEXT_SEGMENT_PEEK - trackWidth.current;
+    const overflow =
+      (segmentEnds.current.get(value) ?? 0) + NEXT_SEGMENT_VISIBLE_WIDTH - trackWidth.current;
     scrollViewRef.current?.scrollTo({ x: Math.max(overflow, 0), animated: false });
   }, [value]);
 
@@ -84,7 +85,7 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const TRACK_PADDING = 3;
-const NEXT_SEGMENT_PEEK = 32;
+const NEXT_SEGMENT_VISIBLE_WIDTH = 32;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { overflow: 'hidden', borderRadius: RADII.field },

@@ -31,11 +31,11 @@ export function useResetFoods(): () => Promise<void> {
     const defaultMonths = new Map(
       changedFoodTypes.map((foodType) => [foodType.id, getFoodDefaults(foodType).storage_months]),
     );
-    const foodCount = formatter.formatCount(changedFoodTypes.length, 'food');
+    const foodCountText = formatter.formatCount(changedFoodTypes.length, 'food');
     const dateNotice = describeRedatedItems(countRedatedItems(data, defaultMonths), formatter);
     const isConfirmed = await askConfirmation({
       title: 'Reset to defaults?',
-      message: `This undoes your changes to ${foodCount}. ${dateNotice} Foods that you added are kept.`,
+      message: `This undoes your changes to ${foodCountText}. ${dateNotice} Foods that you added are kept.`,
       confirmLabel: 'Reset',
       isDestructive: true,
     });
@@ -45,6 +45,6 @@ export function useResetFoods(): () => Promise<void> {
       type: 'resetFoodTypes',
       arguments: { food_type_ids },
     }));
-    await runCommands(commands, { successMessage: `Reset ${foodCount}` });
+    await runCommands(commands, { successMessage: `Reset ${foodCountText}` });
   };
 }

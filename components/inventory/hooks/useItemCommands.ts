@@ -18,7 +18,7 @@ import {
 } from '@/lib/mutations/commandBuilders';
 import type { ItemAmount } from '@/lib/mutations/commands';
 
-function signalTakeOut(): void {
+function playTakeOutHaptics(): void {
   void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
 }
 
@@ -61,7 +61,7 @@ export function useItemCommands() {
           createRemoveCommands(reason, [createItemAmount(entry.item, quantity)]),
           { successMessage: `${result} ${formatAmount(entry, Math.min(quantity, item.quantity))}` },
         );
-        if (isSaved && reason === 'taken_out') signalTakeOut();
+        if (isSaved && reason === 'taken_out') playTakeOutHaptics();
         return isSaved;
       },
 
@@ -96,7 +96,7 @@ export function useItemCommands() {
             undoCommands: mealPlan.taken_out_at === null ? undefined : [],
           },
         );
-        if (isSaved) signalTakeOut();
+        if (isSaved) playTakeOutHaptics();
         return isSaved;
       },
     };

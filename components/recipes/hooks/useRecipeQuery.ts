@@ -9,11 +9,11 @@ import type { BackendErrorReason } from '@/lib/services/BackendError';
 type RecipeQuery<Data> =
   { status: 'loading' | 'offline' | 'failed' } | { status: 'loaded'; data: Data };
 
-/** Calls `loadData` again when `queryKey` changes, on `retry`, and when the connection returns. */
+/** Calls `loadData` again when `queryKey` changes, on `retryQuery`, and when the connection returns. */
 export function useRecipeQuery<Data>(
   queryKey: string,
   loadData: (client: RecipeClient) => Promise<Data>,
-): { query: RecipeQuery<Data>; retry: () => void } {
+): { query: RecipeQuery<Data>; retryQuery: () => void } {
   const { backend } = useServices();
   const { store, synchronize } = useHouseholdClient();
   const runRequest = useRequest();
@@ -52,5 +52,5 @@ export function useRecipeQuery<Data>(
     });
   }, [query.status, store]);
 
-  return { query, retry: () => setResult(null) };
+  return { query, retryQuery: () => setResult(null) };
 }

@@ -40,10 +40,10 @@ export function useSubscriptionSync(): void {
     }
   }
 
-  const handleStoreChange = useEffectEvent((billingStatus: BillingStatus) => {
+  const handleBillingChange = useEffectEvent((billingStatus: BillingStatus) => {
     checkBillingStatus(billingStatus).catch(reportError);
   });
-  useEffect(() => billing.onChange((next) => handleStoreChange(next)), [billing]);
+  useEffect(() => billing.onChange((next) => handleBillingChange(next)), [billing]);
 
   useForegroundEffect(() => void recoverSubscription());
 

@@ -33,7 +33,7 @@ export function useSwipeToReveal({ width, isEnabled, resetKey }: SwipeOptions) {
     if (isRevealed) return () => offset.set(0);
   }, [isRevealed, offset]);
 
-  const settleAt = useCallback(
+  const animateToOffset = useCallback(
     (targetOffset: number) => {
       'worklet';
       offset.set(
@@ -57,12 +57,12 @@ export function useSwipeToReveal({ width, isEnabled, resetKey }: SwipeOptions) {
         })
         .onEnd(({ velocityX }) => {
           const projectedOffset = offset.get() + velocityX * PROJECTION_SECONDS;
-          settleAt(projectedOffset < -width / 2 ? -width : 0);
+          animateToOffset(projectedOffset < -width / 2 ? -width : 0);
         }),
-    [isEnabled, width, offset, settleAt],
+    [isEnabled, width, offset, animateToOffset],
   );
 
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
-  return { gesture, contentStyle, isRevealed, closeRow: () => settleAt(0) };
+  return { gesture, contentStyle, isRevealed, closeRow: () => animateToOffset(0) };
 }

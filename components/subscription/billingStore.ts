@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 /** The store that this platform's purchases go through. */
-export const STORE = Platform.select({
+export const BILLING_STORE = Platform.select({
   ios: { name: 'App Store', subscriptionsUrl: 'https://apps.apple.com/account/subscriptions' },
   default: {
     name: 'Google Play',
