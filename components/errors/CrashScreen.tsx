@@ -1,6 +1,5 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenBannerContext } from '@/components/ui/ScreenBannerContext';
@@ -17,7 +16,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
     <UiProvider>
       {/* The household's banners need the navigator, and may be what failed. */}
       <ScreenBannerContext value={null}>
-        <ScrollScreen contentContainerStyle={styles.content}>
+        <ScrollScreen>
           <EmptyState
             artworkId="cloud-with-snow"
             title="Something went wrong"
@@ -29,5 +28,3 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
     </UiProvider>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

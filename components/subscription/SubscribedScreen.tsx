@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { closeRoute } from '@/components/ui/closeRoute';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
@@ -7,7 +5,7 @@ import { StackHeader } from '@/components/ui/StackHeader';
 
 export function SubscribedScreen() {
   return (
-    <ScrollScreen header={<StackHeader leading="close" />} contentContainerStyle={styles.content}>
+    <ScrollScreen header={<StackHeader leading="close" />}>
       <EmptyState
         artworkId="party-popper"
         title="You’re subscribed"
@@ -17,5 +15,3 @@ export function SubscribedScreen() {
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

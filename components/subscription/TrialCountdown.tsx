@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { useEntitlement } from '@/hooks/useEntitlement';
@@ -8,7 +7,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 const COUNTDOWN_DAYS = 7;
 
 /** Renders nothing outside the trial's last week. */
-export function TrialCountdown({ style }: { style?: StyleProp<ViewStyle> }) {
+export function TrialCountdown() {
   const entitlement = useEntitlement();
   const { formatCount } = useFormatter();
   if (entitlement.status !== 'trial' || entitlement.daysLeft > COUNTDOWN_DAYS) return null;
@@ -19,7 +18,6 @@ export function TrialCountdown({ style }: { style?: StyleProp<ViewStyle> }) {
       icon="time-outline"
       message={`${formatCount(entitlement.daysLeft, 'day')} left of your trial`}
       action={{ label: 'Subscribe', onPress: () => router.navigate('/paywall') }}
-      style={style}
     />
   );
 }

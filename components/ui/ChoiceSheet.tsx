@@ -5,7 +5,7 @@ import { Sheet } from '@/components/ui/Sheet';
 
 export type ChoiceOption<Value> = Pick<
   ListRowProps,
-  'subtitle' | 'icon' | 'leading' | 'isDestructive' | 'isDisabled'
+  'subtitle' | 'icon' | 'leading' | 'isDestructive'
 > & { value: Value; label: string };
 
 export type ChoiceOptions<Value> = {

@@ -18,7 +18,6 @@ type DatePickerSheetProps = {
   value: string;
   /** Called with the chosen date, before `onClose`. */
   onChange: (date: string) => void;
-  minDate?: string;
   maxDate?: string;
   /** 0 is Sunday, 1 is Monday. */
   firstWeekday: number;
@@ -33,7 +32,6 @@ export function DatePickerSheet({
   title,
   value,
   onChange,
-  minDate,
   maxDate,
   firstWeekday,
   quickChoices,
@@ -64,7 +62,6 @@ export function DatePickerSheet({
         <DateTimePicker
           mode="single"
           date={value}
-          minDate={minDate}
           maxDate={maxDate}
           firstDayOfWeek={firstWeekday}
           onChange={({ date }) => selectDate(dayjs(date).format('YYYY-MM-DD'))}

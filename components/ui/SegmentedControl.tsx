@@ -13,7 +13,6 @@ type SegmentedControlProps<Value> = {
   onChange: (value: Value) => void;
   /** `header` sits on the gradient, `inset` inside a card or a sheet. */
   variant?: 'header' | 'inset';
-  isDisabled?: boolean;
 };
 
 export function SegmentedControl<Value extends string | number>({
@@ -22,7 +21,6 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
   variant = 'header',
-  isDisabled,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -59,7 +57,6 @@ export function SegmentedControl<Value extends string | number>({
               role="radio"
               aria-label={option.label}
               aria-checked={isSelected}
-              disabled={isDisabled}
               onPress={() => onChange(option.value)}
               onLayout={({ nativeEvent: { layout } }) => {
                 segmentEnds.current.set(option.value, layout.x + layout.width);

@@ -9,7 +9,7 @@ import { SIZES, SPACING } from '@/constants/theme';
 type StackHeaderProps = {
   title?: string;
   /** `back` for a pushed route, `close` for a modal. */
-  leading?: 'back' | 'close' | 'none';
+  leading?: 'back' | 'close';
   onLeadingPress?: () => void;
   actions?: ReactNode;
 };
@@ -31,11 +31,7 @@ export function StackHeader({
   return (
     <View style={styles.header}>
       <View style={styles.side}>
-        {leading === 'none' ? (
-          spacer
-        ) : (
-          <IconButton {...LEADING_BUTTONS[leading]} onPress={onLeadingPress} />
-        )}
+        <IconButton {...LEADING_BUTTONS[leading]} onPress={onLeadingPress} />
       </View>
       {title ? (
         <AppText

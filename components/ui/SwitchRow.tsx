@@ -5,7 +5,7 @@ import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { MOTION_DURATION_MS, RADII } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
-type SwitchRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'isDisabled'> & {
+type SwitchRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> & {
   value: boolean;
   onValueChange: (value: boolean) => void;
 };
