@@ -14,3 +14,7 @@ export function usePreference<Name extends keyof Preferences>(name: Name): Prefe
     useShallow((state) => state.preferences[name]),
   );
 }
+
+export function useArePreferencesLoaded(): boolean {
+  return useStore(usePreferencesStore(), (state) => state.isLoaded);
+}

@@ -1,5 +1,3 @@
-import { useStore } from 'zustand';
-
 import { LoadingScreen } from '@/components/household/LoadingScreen';
 import { useAddItem } from '@/components/inventory/hooks/useAddItem';
 import { useInventoryView } from '@/components/inventory/hooks/useInventoryView';
@@ -14,11 +12,11 @@ import { SelectionHeader } from '@/components/inventory/SelectionHeader';
 import { FloatingAddButton } from '@/components/ui/FloatingAddButton';
 import { Screen } from '@/components/ui/Screen';
 import { useHousehold } from '@/hooks/useHousehold';
-import { usePreferencesStore } from '@/hooks/usePreference';
+import { useArePreferencesLoaded } from '@/hooks/usePreference';
 
 export default function InventoryScreen() {
   const isHouseholdLoaded = useHousehold((state) => state.isLoaded);
-  const arePreferencesLoaded = useStore(usePreferencesStore(), (state) => state.isLoaded);
+  const arePreferencesLoaded = useArePreferencesLoaded();
   if (isHouseholdLoaded && arePreferencesLoaded) return <LoadedInventory />;
 
   return <LoadingScreen header={<InventoryHeader title="Inventory" />} />;

@@ -3,8 +3,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Artwork } from '@/components/ui/Artwork';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { getArtworkId } from '@/components/ui/getArtworkId';
 import { Touchable } from '@/components/ui/Touchable';
-import { CATEGORY_ARTWORK_IDS } from '@/constants/artwork';
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import type { FoodType } from '@/lib/domain/records/foodType';
@@ -31,10 +31,7 @@ export function RecentFoods({ foodTypes, selectedId, onSelect }: RecentFoodsProp
           onPress={() => onSelect(foodType)}
           style={[styles.tile, { width }, foodType.id === selectedId && styles.selected]}
         >
-          <Artwork
-            artworkId={foodType.artwork_id ?? CATEGORY_ARTWORK_IDS[foodType.category]}
-            size={32}
-          />
+          <Artwork artworkId={getArtworkId(foodType.artwork_id, foodType.category)} size={32} />
           <View style={styles.name}>
             <AppText variant="small" tone="secondary" align="center" numberOfLines={2}>
               {foodType.name}

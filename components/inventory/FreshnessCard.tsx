@@ -11,13 +11,12 @@ import { useToday } from '@/hooks/useTime';
 import { countDaysBetween } from '@/lib/domain/dates';
 import { calculateDaysLeft, getExpiryStatus } from '@/lib/domain/expiry';
 import type { InventoryEntry } from '@/lib/domain/inventoryEntries';
+import { DAYS_PER_WEEK } from '@/lib/domain/meals/weeks';
 
 interface FreshnessCardProps {
   entry: InventoryEntry;
   onDiscard: () => unknown;
 }
-
-const DAYS_PER_WEEK = 7;
 
 function getAdvice(daysLeft: number): string {
   const status = getExpiryStatus(daysLeft);

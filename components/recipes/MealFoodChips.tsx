@@ -1,7 +1,7 @@
 import { Artwork } from '@/components/ui/Artwork';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { CATEGORY_ARTWORK_IDS } from '@/constants/artwork';
+import { getArtworkId } from '@/components/ui/getArtworkId';
 import { useRecords } from '@/hooks/useHousehold';
 import type { MealFood } from '@/lib/domain/recipes/recipeFoods';
 
@@ -12,7 +12,7 @@ export function MealFoodChips({ foods }: { foods: MealFood[] }) {
     <ChipRow>
       {foods.map(({ foodTypeId, name }) => {
         const { artwork_id, category = 'other' } = foodTypes.get(foodTypeId) ?? {};
-        const artworkId = artwork_id ?? CATEGORY_ARTWORK_IDS[category];
+        const artworkId = getArtworkId(artwork_id, category);
         return (
           <Chip
             key={foodTypeId}

@@ -1,29 +1,23 @@
-import { useMemo } from 'react';
 import { useController } from 'react-hook-form';
 
 import { FoodSummary } from '@/components/foods/FoodSummary';
+import { useFormattedStock } from '@/components/foods/hooks/useFormattedStock';
 import { UnitSelector } from '@/components/foods/UnitSelector';
 import { AmountStepper } from '@/components/household/AmountStepper';
 import type { StockRuleForm } from '@/components/stock/hooks/useStockRuleForm';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
-import { useFormatter } from '@/hooks/useFormatter';
-import { useRecords } from '@/hooks/useHousehold';
-import { calculateStockTotals } from '@/lib/domain/evaluateStockRules';
 import type { FoodReference } from '@/lib/mutations/commands';
 
 export function MinimumCard({ form, food }: { form: StockRuleForm; food: FoodReference }) {
-  const { formatQuantity } = useFormatter();
-  const items = useRecords('items');
+  const stockText = useFormattedStock(food.id);
   const minimum = useController({ control: form.control, name: 'min_quantity' });
   const unit = useController({ control: form.control, name: 'unit' });
-  const totals = useMemo(() => calculateStockTotals(items.values()), [items]).get(food.id) ?? [];
-  const amounts = [...totals].map(([totalUnit, total]) => formatQuantity(total, totalUnit));
 
   return (
     <Card>
-      <FoodSummary food={food} subtitle={`${amounts.join(' + ') || 'None'} in stock`} />
+      <FoodSummary food={food} subtitle={`${stockText ?? 'None'} in stock`} />
       <AppText variant="labelStrong" align="center">
         Always keep at least
       </AppText>

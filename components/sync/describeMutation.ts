@@ -1,10 +1,9 @@
+import { REMOVAL_LABELS } from '@/components/inventory/amountLabels';
 import type { Formatter } from '@/lib/domain/createFormatter';
 import { getMealTitle } from '@/lib/domain/getMealTitle';
 import { findInventoryEntry } from '@/lib/domain/inventoryEntries';
 import type { HouseholdData } from '@/lib/domain/records/householdData';
 import type { ItemAmount, Mutation } from '@/lib/mutations/commands';
-
-const REMOVAL_VERBS = { taken_out: 'Take out', discarded: 'Throw away', deleted: 'Delete' };
 
 /** An item that is gone is named by its history. */
 function getItemName(data: HouseholdData, itemId: string): string {
@@ -40,7 +39,7 @@ export function describeMutation(
     case 'editItem':
       return `Edit ${getItemName(data, input.item_id)}`;
     case 'removeItems':
-      return `${REMOVAL_VERBS[input.reason]} ${describeAmounts(input.amounts)}`;
+      return `${REMOVAL_LABELS[input.reason].action} ${describeAmounts(input.amounts)}`;
     case 'moveItems':
       return `Move ${describeAmounts(input.amounts)}`;
     case 'undoItemEvents':

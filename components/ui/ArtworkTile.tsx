@@ -2,8 +2,8 @@ import { memo } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Artwork } from '@/components/ui/Artwork';
+import { getArtworkId } from '@/components/ui/getArtworkId';
 import { Tile } from '@/components/ui/Tile';
-import { CATEGORY_ARTWORK_IDS } from '@/constants/artwork';
 import type { Tint } from '@/constants/theme';
 
 const CATEGORY_TINTS = {
@@ -37,10 +37,7 @@ export const ArtworkTile = memo(function ArtworkTile({
 }: ArtworkTileProps) {
   return (
     <Tile tint={CATEGORY_TINTS[category]} size={size} style={style}>
-      <Artwork
-        artworkId={artworkId ?? CATEGORY_ARTWORK_IDS[category]}
-        size={Math.round(size * 0.7)}
-      />
+      <Artwork artworkId={getArtworkId(artworkId, category)} size={Math.round(size * 0.7)} />
     </Tile>
   );
 });

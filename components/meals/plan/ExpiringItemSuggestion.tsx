@@ -1,8 +1,8 @@
 import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
 import { AppText } from '@/components/ui/AppText';
 import { Artwork } from '@/components/ui/Artwork';
+import { getArtworkId } from '@/components/ui/getArtworkId';
 import { Touchable } from '@/components/ui/Touchable';
-import { CATEGORY_ARTWORK_IDS } from '@/constants/artwork';
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useToday } from '@/hooks/useTime';
@@ -20,10 +20,7 @@ export function ExpiringItemSuggestion({ entry, date }: { entry: InventoryEntry;
       onPress={() => openForm({ pathname: '/meals/new', params: { date, itemId: item.id } })}
       style={styles.suggestion}
     >
-      <Artwork
-        artworkId={foodType.artwork_id ?? CATEGORY_ARTWORK_IDS[foodType.category]}
-        size={28}
-      />
+      <Artwork artworkId={getArtworkId(foodType.artwork_id, foodType.category)} size={28} />
       <AppText variant="label" tone="secondary" style={styles.message}>
         {daysLeft === 0 ? `${name} is on its last day` : `${name} has ${formatDaysLeft(daysLeft)}`}
       </AppText>

@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
-import { useStore } from 'zustand';
 
 import { useHousehold, useHouseholdClient } from '@/hooks/useHousehold';
-import { usePreferencesStore } from '@/hooks/usePreference';
+import { useArePreferencesLoaded, usePreferencesStore } from '@/hooks/usePreference';
 import { useReconcileNotifications } from '@/hooks/useReconcileNotifications';
 
 /** Lets a save paint first, and merges the steps of an import or a pull. */
@@ -16,7 +15,7 @@ export function useNotificationReconciliation(): void {
   const { store } = useHouseholdClient();
   const preferencesStore = usePreferencesStore();
   const isDataLoaded = useHousehold((state) => state.isLoaded);
-  const arePreferencesLoaded = useStore(preferencesStore, (state) => state.isLoaded);
+  const arePreferencesLoaded = useArePreferencesLoaded();
   const reconcileNotifications = useReconcileNotifications();
   const reconcileLater = useDebouncedCallback(reconcileNotifications, DEBOUNCE_MS, {
     maxWait: MAX_DELAY_MS,
