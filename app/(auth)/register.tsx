@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { FormError } from '@/components/auth/FormError';
 import { FormIntro } from '@/components/auth/FormIntro';
 import {
   EMAIL_INPUT_PROPS,
@@ -11,6 +10,7 @@ import {
 import { BottomActionBar } from '@/components/ui/BottomActionBar';
 import { Button } from '@/components/ui/Button';
 import { ControlledTextField } from '@/components/ui/ControlledTextField';
+import { FormError } from '@/components/ui/FormError';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { useDiscardGuard } from '@/components/ui/hooks/useDiscardGuard';
 import { StackHeader } from '@/components/ui/StackHeader';

@@ -1,6 +1,6 @@
 import { FoodList } from '@/components/foods/FoodList';
 import { FoodsHeader } from '@/components/foods/FoodsHeader';
-import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
+import { useOpenForm } from '@/components/household/hooks/useOpenForm';
 import { LoadingScreen } from '@/components/household/LoadingScreen';
 import { FloatingAddButton } from '@/components/ui/FloatingAddButton';
 import { Screen } from '@/components/ui/Screen';

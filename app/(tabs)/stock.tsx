@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { memo, useDeferredValue, useMemo } from 'react';
 
-import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
+import { useOpenForm } from '@/components/household/hooks/useOpenForm';
 import { LoadingScreen } from '@/components/household/LoadingScreen';
 import { MinimumsList } from '@/components/stock/MinimumsList';
 import { ShoppingList } from '@/components/stock/ShoppingList';

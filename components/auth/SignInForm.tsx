@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { FormError } from '@/components/auth/FormError';
 import {
   EMAIL_INPUT_PROPS,
   NEXT_FIELD_PROPS,
@@ -11,6 +10,7 @@ import {
 } from '@/components/auth/inputProps';
 import { Button } from '@/components/ui/Button';
 import { ControlledTextField } from '@/components/ui/ControlledTextField';
+import { FormError } from '@/components/ui/FormError';
 import { useRequest } from '@/hooks/useRequest';
 import { useSession } from '@/hooks/useSession';
 import { signInSchema } from '@/lib/domain/credentials';

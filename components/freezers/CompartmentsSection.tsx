@@ -1,8 +1,9 @@
 import { useFreezerItems } from '@/components/freezers/hooks/useFreezerItems';
 import { moveId } from '@/components/freezers/moveId';
 import { ReorderButtons } from '@/components/freezers/ReorderButtons';
+import { useOpenForm } from '@/components/household/hooks/useOpenForm';
 import { useRunCommands } from '@/components/household/hooks/useRunCommands';
-import { useOpenForm, useWriteGuard } from '@/components/household/hooks/useWriteGuard';
+import { useWriteGuard } from '@/components/household/hooks/useWriteGuard';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { useChoice } from '@/components/ui/hooks/useChoice';

@@ -1,6 +1,7 @@
 import { useFreezerItems } from '@/components/freezers/hooks/useFreezerItems';
+import { useOpenForm } from '@/components/household/hooks/useOpenForm';
 import { useRunCommands } from '@/components/household/hooks/useRunCommands';
-import { useOpenForm, useWriteGuard } from '@/components/household/hooks/useWriteGuard';
+import { useWriteGuard } from '@/components/household/hooks/useWriteGuard';
 import { closeRoute } from '@/components/ui/closeRoute';
 import { useConfirm } from '@/components/ui/hooks/useConfirm';
 import { ListRow } from '@/components/ui/ListRow';

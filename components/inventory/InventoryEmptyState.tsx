@@ -1,4 +1,4 @@
-import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
+import { useOpenForm } from '@/components/household/hooks/useOpenForm';
 import type { InventoryView } from '@/components/inventory/hooks/useInventoryView';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { EXPIRING_THRESHOLD_DAYS } from '@/lib/domain/expiry';

@@ -1,5 +1,5 @@
 import { useRequestWithToast } from '@/components/app/hooks/useRequestWithToast';
-import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
+import { useOpenForm } from '@/components/household/hooks/useOpenForm';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';

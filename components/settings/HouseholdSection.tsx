@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 
+import { useOpenForm } from '@/components/household/hooks/useOpenForm';
 import { useRunCommands } from '@/components/household/hooks/useRunCommands';
-import { useOpenForm, useWriteGuard } from '@/components/household/hooks/useWriteGuard';
+import { useWriteGuard } from '@/components/household/hooks/useWriteGuard';
 import { AppText } from '@/components/ui/AppText';
 import { useChoice } from '@/components/ui/hooks/useChoice';
 import { ListRow } from '@/components/ui/ListRow';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
+import { useOpenForm } from '@/components/household/hooks/useOpenForm';
 import { SectionedList } from '@/components/household/SectionedList';
 import { StockRuleRow } from '@/components/stock/StockRuleRow';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingAddButton';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
+import { useOpenForm } from '@/components/household/hooks/useOpenForm';
 import { SectionedList } from '@/components/household/SectionedList';
 import { ShoppingRow } from '@/components/stock/ShoppingRow';
 import { ScrollableEmptyState } from '@/components/ui/ScrollableEmptyState';

@@ -1,4 +1,4 @@
-import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
+import { useOpenForm } from '@/components/household/hooks/useOpenForm';
 import { AppText } from '@/components/ui/AppText';
 import { ArtworkTile } from '@/components/ui/ArtworkTile';
 import { CheckMark } from '@/components/ui/CheckMark';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
+import { useOpenForm } from '@/components/household/hooks/useOpenForm';
 import { ArtworkTile } from '@/components/ui/ArtworkTile';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';

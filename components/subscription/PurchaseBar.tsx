@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { FormError } from '@/components/auth/FormError';
 import { usePurchase } from '@/components/subscription/hooks/usePurchase';
 import { BottomActionBar } from '@/components/ui/BottomActionBar';
 import { Button } from '@/components/ui/Button';
+import { FormError } from '@/components/ui/FormError';
 import { SPACING } from '@/constants/theme';
 
 export function PurchaseBar({ hasOffer }: { hasOffer: boolean }) {

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { useOpenForm } from '@/components/household/hooks/useOpenForm';
 import { useRefreshControl } from '@/components/household/hooks/useRefreshControl';
-import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
 import { FreshnessCard } from '@/components/inventory/FreshnessCard';
 import { useCloseOnRemoval } from '@/components/inventory/hooks/useCloseOnRemoval';
 import { useItemActions } from '@/components/inventory/hooks/useItemActions';

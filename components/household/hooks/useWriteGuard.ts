@@ -1,4 +1,4 @@
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 import { useCallback } from 'react';
 
 import { useIsReadOnly } from '@/hooks/useEntitlement';
@@ -10,15 +10,4 @@ export function useWriteGuard(): () => boolean {
     if (isReadOnly) router.navigate('/paywall');
     return !isReadOnly;
   }, [isReadOnly]);
-}
-
-/** Returns a function that opens a form route, or the paywall in read-only mode. */
-export function useOpenForm(): (href: Href) => void {
-  const checkWriteAccess = useWriteGuard();
-  return useCallback(
-    (href) => {
-      if (checkWriteAccess()) router.navigate(href);
-    },
-    [checkWriteAccess],
-  );
 }

@@ -1,4 +1,4 @@
-import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
+import { useOpenForm } from '@/components/household/hooks/useOpenForm';
 import { usePreference } from '@/hooks/usePreference';
 import type { Freezer } from '@/lib/domain/records/freezer';
 

@@ -1,5 +1,5 @@
+import { useOpenForm } from '@/components/household/hooks/useOpenForm';
 import { useRefreshControl } from '@/components/household/hooks/useRefreshControl';
-import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
 import { MealActionBar } from '@/components/meals/detail/MealActionBar';
 import { MealLinesSection } from '@/components/meals/detail/MealLinesSection';
 import { MealRecipeSection } from '@/components/meals/detail/MealRecipeSection';

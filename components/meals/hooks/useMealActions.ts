@@ -1,7 +1,7 @@
 import * as Haptics from 'expo-haptics';
 
+import { useOpenForm } from '@/components/household/hooks/useOpenForm';
 import { useRunCommands } from '@/components/household/hooks/useRunCommands';
-import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
 import { useToast } from '@/components/ui/hooks/useToast';
 import { getMealTitle } from '@/lib/domain/getMealTitle';
 import type { Recipe } from '@/lib/domain/recipe';

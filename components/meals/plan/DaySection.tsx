@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
+import { useOpenForm } from '@/components/household/hooks/useOpenForm';
 import { ExpiringItemSuggestion } from '@/components/meals/plan/ExpiringItemSuggestion';
 import { MealCard } from '@/components/meals/plan/MealCard';
 import { IconButton } from '@/components/ui/IconButton';

@@ -1,4 +1,4 @@
-import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
+import { useOpenForm } from '@/components/household/hooks/useOpenForm';
 import { AppText } from '@/components/ui/AppText';
 import { Artwork } from '@/components/ui/Artwork';
 import { getArtworkId } from '@/components/ui/getArtworkId';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useOpenForm } from '@/components/household/hooks/useWriteGuard';
+import { useOpenForm } from '@/components/household/hooks/useOpenForm';
 import { ArtworkTile } from '@/components/ui/ArtworkTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
