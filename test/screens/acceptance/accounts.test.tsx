@@ -1,9 +1,13 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { TAB_ROLE } from '@/constants/accessibility';
 import { listEmailLinks } from '@/dev/authEmulator';
+import { createSandboxBilling } from '@/dev/billing/createSandboxBilling';
 import { ACCOUNT_PASSWORD, createAccount, createUniqueEmail } from '@/dev/seed/accounts';
 import { readHousehold } from '@/dev/seed/households';
+import { waitForServerQuantity } from '@/test/screens/support/waitForServerQuantity';
 import { buildItem } from '@/test/support/builders';
 import { createDevice } from '@/test/support/createDevice';
 import { createTestHousehold } from '@/test/support/createTestHousehold';
@@ -70,6 +74,28 @@ test('acceptance check 5: an item that a new member adds appears on the first de
   await renderApp(ownerDevice);
   await ownerDevice.synchronize();
   expect(await screen.findByText('Minced beef')).toBeOnTheScreen();
+});
+
+test('acceptance check 11: an ended trial blocks editing until a sandbox purchase', async () => {
+  const { householdId } = await renderHouseholdApp({
+    records: { items: [buildItem()] },
+    trialAgeDays: 31,
+    services: { billing: createSandboxBilling(randomUUID) },
+  });
+  await screen.findByText('29 kr');
+  expect(screen).toHavePathname('/paywall');
+
+  await pressButton('Close');
+  await pressButton('Take out Minced beef');
+  expect(screen).toHavePathname('/paywall');
+  await waitForServerQuantity(householdId, 2);
+
+  await screen.findByText('29 kr');
+  await pressButton('Subscribe');
+  await pressButton('Continue');
+  await pressButton('Take out Minced beef');
+
+  await waitForServerQuantity(householdId, 1);
 });
 
 test('acceptance check 12: a freezer that holds items cannot be deleted', async () => {

@@ -9,6 +9,8 @@ import { buildItem } from '@/test/support/builders';
 import { fillField, pressButton } from '@/test/support/interactions';
 import { renderHouseholdApp } from '@/test/support/renderApp';
 
+const OFFLINE_MESSAGE = 'Offline — changes will sync';
+
 const today = getLocalDate(Date.now());
 const { formatShortDate } = createFormatter('en-SE', 'SEK');
 
@@ -56,4 +58,40 @@ test('acceptance check 4: a shorter storage time moves the best-before date', as
   expect(await readRecords(householdId, 'foodTypes')).toContainEqual(
     expect.objectContaining({ name: 'Minced beef', storage_months: 3 }),
   );
+});
+
+test('acceptance check 8: a minimum of 2 with 1 in stock is below, with a shortfall of 1', async () => {
+  await renderHouseholdApp({
+    records: { items: [buildItem({ quantity: 1 })] },
+    initialUrl: '/stock',
+  });
+
+  await pressButton('Add a minimum');
+  await pressButton('Minced beef');
+  await fillField('Minimum', '2');
+  await pressButton('Save');
+  expect(await screen.findByText('Below · buy 1')).toBeOnTheScreen();
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Shopping list (1)' }));
+  expect(await screen.findByText('Buy 1 pack')).toBeOnTheScreen();
+});
+
+test('acceptance check 10: an item added in airplane mode shows at once and syncs later', async () => {
+  const { device, householdId } = await renderHouseholdApp();
+  act(() => device.setConnected(false));
+
+  await pressButton('Add item');
+  await pressButton('Minced beef');
+  await pressButton('Save');
+
+  expect(await screen.findByLabelText(/^Minced beef, .*waiting to sync$/)).toBeOnTheScreen();
+  expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+  expect(await readRecords(householdId, 'items')).toEqual([]);
+
+  act(() => device.setConnected(true));
+
+  await waitFor(() => expect(screen.queryByLabelText(/waiting to sync/)).not.toBeOnTheScreen());
+  expect(screen.getByLabelText(/^Minced beef, /)).toBeOnTheScreen();
+  expect(screen.queryByText(OFFLINE_MESSAGE)).not.toBeOnTheScreen();
+  expect(await readRecords(householdId, 'items')).toMatchObject([{ food_type_id: 'minced-beef' }]);
 });
