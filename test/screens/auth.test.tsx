@@ -1,18 +1,13 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { listEmailLinks } from '@/dev/authEmulator';
 import { ACCOUNT_PASSWORD, createAccount, createUniqueEmail } from '@/dev/seed/accounts';
 import { BackendError } from '@/lib/services/BackendError';
+import { submitInviteCode, submitSignIn } from '@/test/screens/support/authForms';
 import { createDevice } from '@/test/support/createDevice';
 import { expectAccessibleControls } from '@/test/support/expectAccessibleControls';
 import { fillField, pressButton } from '@/test/support/interactions';
 import { renderApp, resumeApp } from '@/test/support/renderApp';
-
-async function submitSignIn(email, password) {
-  await fillField('E-mail address', email);
-  await fillField('Password', password);
-  await pressButton('Sign in');
-}
 
 async function submitRegistration(email, password, confirmation = password) {
   await renderApp(await createDevice(), '/register');
@@ -29,12 +24,6 @@ async function renderCheckMail() {
   await renderApp(device);
   await screen.findByText('Check your mail');
   return { email, device };
-}
-
-async function submitInviteCode(code) {
-  await userEvent.press(await screen.findByRole('radio', { name: 'Join with code' }));
-  await fillField('Invite code', code);
-  await pressButton('Join household');
 }
 
 describe('sign-in', () => {

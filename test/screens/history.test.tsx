@@ -7,7 +7,7 @@ import { pressButton } from '@/test/support/interactions';
 import { renderHouseholdApp } from '@/test/support/renderApp';
 
 /** The event's author is not a member, and its item is gone. */
-function renderDiscard() {
+function renderDiscardEvent() {
   const item = buildItemFields({ unit_price: 45 });
   const event = buildItemEvent({
     type: 'discarded',
@@ -35,13 +35,13 @@ test('says who did what', async () => {
 });
 
 test('names someone who has left as a former member', async () => {
-  await renderDiscard();
+  await renderDiscardEvent();
 
   expect(await screen.findByText(/Former member threw away 2 packs/)).toBeOnTheScreen();
 });
 
 test('restores a removed item', async () => {
-  const { householdId } = await renderDiscard();
+  const { householdId } = await renderDiscardEvent();
 
   await pressButton('Put back Minced beef');
 
@@ -51,7 +51,7 @@ test('restores a removed item', async () => {
 });
 
 test('sums up the value thrown away', async () => {
-  await renderDiscard();
+  await renderDiscardEvent();
 
   await openSummary();
 
@@ -59,7 +59,7 @@ test('sums up the value thrown away', async () => {
 });
 
 test('gives every control of the summary a role and a label', async () => {
-  await renderDiscard();
+  await renderDiscardEvent();
   await openSummary();
 
   expectAccessibleControls();

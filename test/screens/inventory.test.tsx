@@ -111,12 +111,12 @@ describe('finding items', () => {
     foodTypes: [buildFoodType({ id: 'räkor', name: 'Räkor', category: 'shellfish' })],
     items: [buildItem(), buildItem({ id: 'prawns', food_type_id: 'räkor', ...IN_KITCHEN })],
   };
-  const searchFor = (query: string) => fillField('Search your freezers', query);
+  const searchItems = (query: string) => fillField('Search your freezers', query);
 
   test('searches every freezer and shows where the match is', async () => {
     await renderInventory(records);
 
-    await searchFor('RÄK');
+    await searchItems('RÄK');
 
     await waitForRows(['Räkor']);
     expect(screen.getByRole('heading', { name: 'Kitchen' })).toBeOnTheScreen();
@@ -124,7 +124,7 @@ describe('finding items', () => {
 
   test('returns to the selected freezer from a search without matches', async () => {
     await renderInventory(records);
-    await searchFor('pineapple');
+    await searchItems('pineapple');
     await screen.findByText('Nothing found');
 
     await pressButton('Show everything');
@@ -150,7 +150,7 @@ describe('finding items', () => {
     await screen.findByRole('button', { name: /^Top/, expanded: false });
     await waitForRows([]);
 
-    await searchFor('beef');
+    await searchItems('beef');
     await waitForRows(['Minced beef']);
   });
 });

@@ -44,12 +44,12 @@ describe('taking out', () => {
     jest.mocked(Haptics.impactAsync).mockClear();
     await renderItem({ quantity: 3 });
 
-    await pressButtons('Take out Minced beef');
+    await pressButton('Take out Minced beef');
     await screen.findByText('Took out 1 pack of Minced beef');
     expect(await findRow()).toHaveAccessibleName(/2 packs/);
     expect(Haptics.impactAsync).toHaveBeenCalledTimes(1);
 
-    await pressButtons('Undo');
+    await pressButton('Undo');
     await screen.findByLabelText(/^Minced beef, 3 packs/);
   });
 
@@ -57,7 +57,7 @@ describe('taking out', () => {
     await renderItem();
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
 
-    await pressButtons('Take out Minced beef');
+    await pressButton('Take out Minced beef');
 
     await screen.findByText('Took out 1 pack of Minced beef');
     expect(dismissKeyboard).toHaveBeenCalled();
@@ -77,11 +77,11 @@ describe('taking out', () => {
     await pressButtons('Take out Minced beef', 'Another amount');
 
     await fillField('Amount', '1');
-    await pressButtons('Take out');
+    await pressButton('Take out');
     await screen.findByText('You only have 0,9 kg.');
     expectAccessibleControls();
     await fillField('Amount', '0,3');
-    await pressButtons('Take out');
+    await pressButton('Take out');
 
     await waitFor(() => expect(screen).toHavePathname('/'));
     expect(listRecords('items')).toMatchObject([{ quantity: 0.6 }]);
@@ -92,7 +92,7 @@ describe('taking out', () => {
     await pressButton('Close');
     await waitFor(() => expect(screen).toHavePathname('/'));
 
-    await pressButtons('Take out Minced beef');
+    await pressButton('Take out Minced beef');
 
     expect(screen).toHavePathname('/paywall');
     expect(listRecords('items')).toMatchObject([{ quantity: 2 }]);
@@ -134,11 +134,11 @@ describe('an item that a meal uses', () => {
 
     await runSwipeAction('Delete');
     await screen.findByText(/Dinner on .*: Tacos/);
-    await pressButtons('Cancel');
+    await pressButton('Cancel');
     expect(listRecords('items')).toHaveLength(1);
 
     await runSwipeAction('Delete');
-    await pressButtons('Delete anyway');
+    await pressButton('Delete anyway');
     await screen.findByText('Deleted Minced beef');
     expect(listRecords('mealPlans')).toMatchObject([{ lines: [] }]);
   });
@@ -150,7 +150,7 @@ test('offers "Throw away" first on an expired item, and records part of it as wa
   expect(actionNames).toEqual(['Throw away', 'Take out', 'Delete']);
 
   await runSwipeAction('Throw away');
-  await pressButtons('1 pack');
+  await pressButton('1 pack');
 
   await screen.findByText('Threw away 1 pack of Minced beef');
   expect(listRecords('itemEvents')).toMatchObject([{ type: 'discarded', quantity_delta: -1 }]);
@@ -182,7 +182,7 @@ describe('Item detail', () => {
 
     await pressButtons(/^Minced beef, /, 'Take out', 'All (2 packs)');
     await waitFor(() => expect(screen).toHavePathname('/'));
-    await pressButtons('Undo');
+    await pressButton('Undo');
 
     expect(await findRow()).toHaveAccessibleName(/2 packs/);
   });
@@ -212,7 +212,7 @@ describe('Item detail', () => {
   test('asks for a location when a link names a freezer that does not exist', async () => {
     await renderItem({}, { initialUrl: '/items/beef/move?freezerId=unknown' });
 
-    await pressButtons('Move');
+    await pressButton('Move');
 
     expect(await screen.findByText('Choose another place to move it to.')).toBeOnTheScreen();
   });

@@ -28,10 +28,10 @@ async function saveForm() {
 }
 
 async function openEditForm(records) {
-  const context = await renderHouseholdApp({ records });
+  const app = await renderHouseholdApp({ records });
   act(() => router.push('/items/beef/edit'));
   await screen.findByText('Edit item');
-  return context;
+  return app;
 }
 
 describe('Add item', () => {

@@ -122,7 +122,7 @@ test('another member’s take-out raises an alert that opens the shopping list',
 });
 
 describe('a tap over an edited form', () => {
-  async function tapOverForm(url) {
+  async function openNotificationOverForm(url) {
     const { device } = await renderHouseholdApp({ records });
     act(() => router.navigate('/meals/new'));
     await fillField('Title (optional)', 'Soup');
@@ -130,7 +130,7 @@ describe('a tap over an edited form', () => {
   }
 
   test('opens a meal above the form, without a question', async () => {
-    await tapOverForm('/meals/monday');
+    await openNotificationOverForm('/meals/monday');
     await screen.findByRole('heading', { name: 'Tacos' });
     expect(screen.queryByText('Discard your changes?')).toBeNull();
 
@@ -140,7 +140,7 @@ describe('a tap over an edited form', () => {
   });
 
   test('opens a tab only after the form is discarded', async () => {
-    await tapOverForm('/stock?view=shopping');
+    await openNotificationOverForm('/stock?view=shopping');
     await screen.findByText('Discard your changes?');
     expect(screen).toHavePathname('/meals/new');
 
@@ -151,7 +151,7 @@ describe('a tap over an edited form', () => {
   });
 });
 
-async function launchByTap(url) {
+async function launchFromNotification(url) {
   fakeExpoNotifications.getPermissionsAsync.mockResolvedValue({ status: 'granted' });
   const reminderScheduler = createDeviceReminderScheduler({
     storage: createFakeStorage(),
@@ -165,14 +165,14 @@ async function launchByTap(url) {
 }
 
 test('a tap on a reminder opens the meal from a cold start', async () => {
-  await launchByTap('/meals/monday');
+  await launchFromNotification('/meals/monday');
 
   expect(await screen.findByRole('heading', { name: 'Tacos' })).toBeOnTheScreen();
   expect(screen).toHavePathname('/meals/monday');
 });
 
 test('a tap on the summary selects the Expiring filter from a cold start', async () => {
-  await launchByTap('/?filter=expiring');
+  await launchFromNotification('/?filter=expiring');
 
   expect(
     await screen.findByRole('button', { name: /^Expiring/, selected: true }),

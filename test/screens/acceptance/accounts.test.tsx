@@ -7,18 +7,13 @@ import { listEmailLinks } from '@/dev/authEmulator';
 import { createSandboxBilling } from '@/dev/billing/createSandboxBilling';
 import { ACCOUNT_PASSWORD, createAccount, createUniqueEmail } from '@/dev/seed/accounts';
 import { readHousehold } from '@/dev/seed/households';
+import { submitInviteCode, submitSignIn } from '@/test/screens/support/authForms';
 import { waitForServerQuantity } from '@/test/screens/support/waitForServerQuantity';
 import { buildItem } from '@/test/support/builders';
 import { createDevice } from '@/test/support/createDevice';
 import { createTestHousehold } from '@/test/support/createTestHousehold';
 import { fillField, pressButton } from '@/test/support/interactions';
 import { renderApp, renderHouseholdApp } from '@/test/support/renderApp';
-
-async function signIn(email) {
-  await fillField('E-mail address', email);
-  await fillField('Password', ACCOUNT_PASSWORD);
-  await pressButton('Sign in');
-}
 
 test('acceptance check 1: sign-in leads to Household setup only after confirming', async () => {
   const email = createUniqueEmail();
@@ -32,12 +27,12 @@ test('acceptance check 1: sign-in leads to Household setup only after confirming
   expect(await screen.findByText('Check your mail')).toBeOnTheScreen();
 
   await pressButton('Sign out');
-  await signIn(email);
+  await submitSignIn(email, ACCOUNT_PASSWORD);
   expect(await screen.findByText('Check your mail')).toBeOnTheScreen();
 
   await pressButton('Sign out');
   await fetch((await listEmailLinks(email)).at(-1).oobLink);
-  await signIn(email);
+  await submitSignIn(email, ACCOUNT_PASSWORD);
   expect(await screen.findByText('Your household')).toBeOnTheScreen();
 });
 
@@ -61,9 +56,7 @@ test('acceptance check 5: an item that a new member adds appears on the first de
   const memberDevice = await createDevice({ account: await createAccount() });
   await renderApp(memberDevice);
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Join with code' }));
-  await fillField('Invite code', (await readHousehold(householdId)).invite_code);
-  await pressButton('Join household');
+  await submitInviteCode((await readHousehold(householdId)).invite_code);
   await screen.findByText('No items yet — add your first');
   await pressButton('Add item');
   await pressButton('Minced beef');

@@ -5,11 +5,15 @@ import { buildItem, buildMealLine, buildMealPlan } from '@/test/support/builders
 import { pressButton } from '@/test/support/interactions';
 import { renderHouseholdApp } from '@/test/support/renderApp';
 
-const time = Date.parse('2027-01-05T10:00');
+const TUESDAY_MORNING = Date.parse('2027-01-05T10:00');
 const beef = buildItem({ frozen_on: '2027-01-05' });
 
 async function planDinnerTomorrow() {
-  const app = await renderHouseholdApp({ time, records: { items: [beef] }, initialUrl: '/plan' });
+  const app = await renderHouseholdApp({
+    time: TUESDAY_MORNING,
+    records: { items: [beef] },
+    initialUrl: '/plan',
+  });
   await pressButton('Add a meal for tomorrow');
   await pressButton(/Add from the freezer/);
   await userEvent.press(await screen.findByRole('checkbox', { name: /^Minced beef/ }));
@@ -51,7 +55,11 @@ test('acceptance check 9: a chicken meal lists recipes with images, or the offli
       buildMealPlan({ lines: [buildMealLine({ ...chicken, food_name: 'Chicken thighs' })] }),
     ],
   };
-  const { device } = await renderHouseholdApp({ time, records, initialUrl: '/meals/monday' });
+  const { device } = await renderHouseholdApp({
+    time: TUESDAY_MORNING,
+    records,
+    initialUrl: '/meals/monday',
+  });
 
   await pressButton(/Recipe ideas/);
   for (const title of ['Mild chicken curry', 'One-pan chicken rice']) {
