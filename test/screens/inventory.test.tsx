@@ -79,11 +79,17 @@ describe('days left', () => {
     expectAccessibleControls();
   });
 
-  test('filters by expiring and expired, and follows midnight', async () => {
-    const { device } = await renderInventory({ items: DATED_ITEMS });
+  test('filters by expiring and expired', async () => {
+    await renderInventory({ items: DATED_ITEMS });
 
     await pressButton('Expiring 2');
     await waitForRows(['Box 10', 'Box 24']);
+    await pressButton('Expired 1');
+    await waitForRows(['Box 09']);
+  });
+
+  test('counts an item as expired from midnight', async () => {
+    const { device } = await renderInventory({ items: DATED_ITEMS });
     await pressButton('Expired 1');
     await waitForRows(['Box 09']);
 

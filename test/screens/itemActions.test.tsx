@@ -144,16 +144,26 @@ describe('an item that a meal uses', () => {
   });
 });
 
-test('offers "Throw away" first on an expired item, and records part of it as waste', async () => {
-  const { listRecords } = await renderItem({ best_before_override: addDays(TODAY, -1) });
-  const actionNames = (await findRow()).props.accessibilityActions.map(({ name }) => name);
-  expect(actionNames).toEqual(['Throw away', 'Take out', 'Delete']);
+describe('an expired item', () => {
+  const EXPIRED_FIELDS = { best_before_override: addDays(TODAY, -1) };
 
-  await runSwipeAction('Throw away');
-  await pressButton('1 pack');
+  test('offers "Throw away" first', async () => {
+    await renderItem(EXPIRED_FIELDS);
 
-  await screen.findByText('Threw away 1 pack of Minced beef');
-  expect(listRecords('itemEvents')).toMatchObject([{ type: 'discarded', quantity_delta: -1 }]);
+    const actionNames = (await findRow()).props.accessibilityActions.map(({ name }) => name);
+
+    expect(actionNames).toEqual(['Throw away', 'Take out', 'Delete']);
+  });
+
+  test('records the part that is thrown away as waste', async () => {
+    const { listRecords } = await renderItem(EXPIRED_FIELDS);
+
+    await runSwipeAction('Throw away');
+    await pressButton('1 pack');
+
+    await screen.findByText('Threw away 1 pack of Minced beef');
+    expect(listRecords('itemEvents')).toMatchObject([{ type: 'discarded', quantity_delta: -1 }]);
+  });
 });
 
 describe('Item detail', () => {
