@@ -9,7 +9,7 @@ import type { BackendErrorReason } from '@/lib/services/BackendError';
 type RecipeQuery<Data> =
   { status: 'loading' | 'offline' | 'failed' } | { status: 'loaded'; data: Data };
 
-/** Calls `loadData` again when `queryKey` changes, on `retryQuery`, and when the connection returns. */
+/** Calls `loadData` again when `queryKey` changes, on `retryQuery`, and on reconnection. */
 export function useRecipeQuery<Data>(
   queryKey: string,
   loadData: (client: RecipeClient) => Promise<Data>,
