@@ -53,6 +53,11 @@ module.exports = {
     { ...createNodeProject('sync'), resolver: '<rootDir>/test/support/resolveDeviceModule.js' },
     createScreenProject('ios', ['**/*']),
     // The other screen tests run the same code on both platforms, and would double the run time.
-    createScreenProject('android', ['acceptance/*', 'designSystem', 'notifications']),
+    createScreenProject('android', [
+      'acceptance/*',
+      'designSystem',
+      'notifications',
+      'subscription',
+    ]),
   ],
 };

@@ -1,10 +1,10 @@
 import { useNotificationNavigation } from '@/components/notifications/hooks/useNotificationNavigation';
-import { useNotificationReconciliation } from '@/components/notifications/hooks/useNotificationReconciliation';
+import { useAutomaticReconciliation } from '@/components/notifications/hooks/useAutomaticReconciliation';
 import { useSubscriptionSync } from '@/components/subscription/hooks/useSubscriptionSync';
 
 /** A sibling of the navigator, so that what these hooks subscribe to renders no screen. */
 export function HouseholdEffects() {
-  useNotificationReconciliation();
+  useAutomaticReconciliation();
   useNotificationNavigation();
   useSubscriptionSync();
   return null;

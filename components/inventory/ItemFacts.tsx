@@ -4,9 +4,8 @@ import { StatTile, StatTileRow } from '@/components/ui/StatTile';
 import { useFormatter } from '@/hooks/useFormatter';
 import { getUnitLabel } from '@/lib/domain/createFormatter';
 import type { InventoryEntry } from '@/lib/domain/inventoryEntries';
+import { GRAMS_PER_KILOGRAM } from '@/lib/domain/quantity';
 import { calculateItemValue } from '@/lib/domain/value';
-
-const GRAMS_PER_KILOGRAM = 1000;
 
 export function ItemFacts({ entry: { item, foodType } }: { entry: InventoryEntry }) {
   const { formatCount, formatMoney } = useFormatter();

@@ -1,5 +1,6 @@
 import type { Unit } from '@/lib/domain/records/fields';
 
+export const GRAMS_PER_KILOGRAM = 1000;
 const QUANTITY_SCALE = 1000;
 
 /** Rounds to 3 decimals. Every sum and difference of quantities passes through here. */

@@ -1,4 +1,4 @@
-import { roundQuantity } from '@/lib/domain/quantity';
+import { GRAMS_PER_KILOGRAM, roundQuantity } from '@/lib/domain/quantity';
 import type { Unit } from '@/lib/domain/records/fields';
 import { findPriceNumber, parseAmount } from '@/lib/transfer/cells/parseAmount';
 import {
@@ -31,7 +31,6 @@ interface CellReaderOptions {
 }
 
 const PIECES: SourceUnit = { unit: 'pcs', factor: 1 };
-const GRAMS_PER_KILOGRAM = 1000;
 
 /**
  * Reads the amounts, prices and dates of one list. A method throws `RowError` for an invalid cell,

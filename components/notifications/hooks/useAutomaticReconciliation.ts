@@ -11,7 +11,7 @@ const DEBOUNCE_MS = 400;
 const MAX_DELAY_MS = 3000;
 
 /** Subscribes to the stores directly, so that an edit renders nothing here. */
-export function useNotificationReconciliation(): void {
+export function useAutomaticReconciliation(): void {
   const { store } = useHouseholdClient();
   const preferencesStore = usePreferencesStore();
   const isDataLoaded = useHousehold((state) => state.isLoaded);
