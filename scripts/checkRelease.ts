@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { buildSync } from 'esbuild';
@@ -34,6 +34,8 @@ function checkAppBundles(outputDirectory: string): void {
       ...platformArgs,
       '--no-bytecode',
       '--no-minify',
+      // Metro's default uses only one of two cores.
+      `--max-workers=${availableParallelism()}`,
       '--source-maps',
       '--output-dir',
       outputDirectory,

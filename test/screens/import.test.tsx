@@ -129,13 +129,12 @@ test('resumes an offline import exactly once after a restart', async () => {
 
   await restartApp(device);
   await screen.findByText('0 of 70');
-  await act(async () => {
-    device.setConnected(true);
-    await device.synchronize();
-  });
+  device.setConnected(true);
 
+  await waitFor(() =>
+    expect(screen.queryByRole('progressbar', { name: 'Import progress' })).toBeNull(),
+  );
   expect(await readRecords(householdId, 'items')).toHaveLength(70);
-  expect(screen.queryByRole('progressbar', { name: 'Import progress' })).toBeNull();
 });
 
 test('exports the inventory from Settings in read-only mode', async () => {
