@@ -1,4 +1,5 @@
-export type Tone = 'primary' | 'neutral' | 'fresh' | 'expiring' | 'expired';
+export const TONES = ['primary', 'neutral', 'fresh', 'expiring', 'expired'] as const;
+export type Tone = (typeof TONES)[number];
 
 /** `text` is legible on `fill` and on surfaces; `indicator` is for stripes, dots and bars only. */
 type ToneColors = { text: string; fill: string; indicator: string };

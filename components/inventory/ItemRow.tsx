@@ -128,12 +128,14 @@ export const ItemRow = memo(function ItemRow({
             stripeTone={status === 'fresh' ? undefined : status}
             leading={<ArtworkTile artworkId={foodType.artwork_id} category={foodType.category} />}
             titleAccessory={
-              <>
-                {isPlanned && <Icon name="calendar" size={STATUS_ICON_SIZE} />}
-                {isPending && (
-                  <Icon name="cloud-upload-outline" size={STATUS_ICON_SIZE} tone="secondary" />
-                )}
-              </>
+              (isPlanned || isPending) && (
+                <>
+                  {isPlanned && <Icon name="calendar" size={STATUS_ICON_SIZE} />}
+                  {isPending && (
+                    <Icon name="cloud-upload-outline" size={STATUS_ICON_SIZE} tone="secondary" />
+                  )}
+                </>
+              )
             }
             trailing={
               <>

@@ -1,9 +1,10 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { MAX_FONT_SCALES, TYPOGRAPHY, type Theme, type Tone } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { MAX_FONT_SCALES, TONES, TYPOGRAPHY, type Theme } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
 
-export type TextTone = Tone | 'default' | 'secondary' | 'onPrimary';
+const TEXT_TONES = [...TONES, 'default', 'secondary', 'onPrimary'] as const;
+export type TextTone = (typeof TEXT_TONES)[number];
 
 type AppTextProps = TextProps & {
   variant?: keyof typeof TYPOGRAPHY;
@@ -25,19 +26,23 @@ export function AppText({
   style,
   ...props
 }: AppTextProps) {
-  const color = getTextColor(useTheme(), tone);
+  const toneStyles = useToneStyles();
   const isTitle = 'fontFamily' in TYPOGRAPHY[variant];
 
   return (
     <Text
       maxFontSizeMultiplier={isTitle ? MAX_FONT_SCALES.title : MAX_FONT_SCALES.text}
-      style={[variantStyles[variant], { color }, align && alignStyles[align], style]}
+      style={[variantStyles[variant], toneStyles[tone], align && alignStyles[align], style]}
       {...props}
     />
   );
 }
 
 const variantStyles = StyleSheet.create(TYPOGRAPHY);
+
+const useToneStyles = createThemedStyles((theme) =>
+  Object.fromEntries(TEXT_TONES.map((tone) => [tone, { color: getTextColor(theme, tone) }])),
+);
 
 const alignStyles = StyleSheet.create({
   center: { textAlign: 'center' },

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ComponentProps } from 'react';
+import { type ComponentProps, memo } from 'react';
 
 import { ARTWORK_SOURCES } from '@/assets/generated/artworkSources';
 
@@ -10,7 +10,7 @@ type ArtworkProps = {
 };
 
 /** Decorative: the text beside it names the food. */
-export function Artwork({ artworkId, size, style }: ArtworkProps) {
+export const Artwork = memo(function Artwork({ artworkId, size, style }: ArtworkProps) {
   return (
     <Image
       source={ARTWORK_SOURCES[artworkId]}
@@ -22,4 +22,4 @@ export function Artwork({ artworkId, size, style }: ArtworkProps) {
       style={[{ width: size, height: size }, style]}
     />
   );
-}
+});

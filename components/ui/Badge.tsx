@@ -1,29 +1,26 @@
 import { memo } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { RADII, SPACING, type Tone } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { SPACING, type Tone, TONES } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
 
-type BadgeProps = { label: string; tone?: Tone; style?: StyleProp<ViewStyle> };
+type BadgeProps = { label: string; tone?: Tone; style?: StyleProp<TextStyle> };
 
 export const Badge = memo(function Badge({ label, tone = 'neutral', style }: BadgeProps) {
-  const { tones } = useTheme();
+  const fillStyles = useFillStyles();
 
   return (
-    <View style={[styles.badge, { backgroundColor: tones[tone].fill }, style]}>
-      <AppText variant="smallStrong" tone={tone}>
-        {label}
-      </AppText>
-    </View>
+    <AppText variant="smallStrong" tone={tone} style={[styles.badge, fillStyles[tone], style]}>
+      {label}
+    </AppText>
   );
 });
 
+const useFillStyles = createThemedStyles(({ tones }) =>
+  Object.fromEntries(TONES.map((tone) => [tone, { backgroundColor: tones[tone].fill }])),
+);
+
 const styles = StyleSheet.create({
-  badge: {
-    maxWidth: '100%',
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: 2,
-    borderRadius: RADII.field,
-  },
+  badge: { maxWidth: '100%', paddingHorizontal: SPACING.sm, paddingVertical: 2, borderRadius: 10 },
 });

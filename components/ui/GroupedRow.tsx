@@ -19,6 +19,7 @@ export function GroupedRow({ isFirst, isLast, children }: GroupedRowProps) {
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { overflow: 'hidden', backgroundColor: colors.surface },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
-  first: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  // The padding equals the divider, since FlashList overlooks a 1 pt change in a recycled row.
+  first: { paddingTop: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   last: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
 }));

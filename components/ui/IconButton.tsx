@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { TextTone } from '@/components/ui/AppText';
@@ -7,14 +8,15 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADII } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
-type IconButtonProps = LabeledAction & {
+type IconCircleProps = {
   icon: IconName;
   /** `header` sits on the gradient, `soft` on a card or the background; `plain` has no circle. */
   variant?: 'header' | 'soft' | 'plain';
   size?: keyof typeof DIMENSIONS;
   tone?: TextTone;
-  isDisabled?: boolean;
 };
+
+type IconButtonProps = LabeledAction & IconCircleProps & { isDisabled?: boolean };
 
 const DIMENSIONS = {
   small: { diameter: 32, iconSize: 18 },
@@ -22,17 +24,8 @@ const DIMENSIONS = {
   large: { diameter: 48, iconSize: 24 },
 };
 
-export function IconButton({
-  icon,
-  label,
-  onPress,
-  variant = 'header',
-  size = 'regular',
-  tone,
-  isDisabled,
-}: IconButtonProps) {
+export function IconButton({ label, onPress, isDisabled, ...circleProps }: IconButtonProps) {
   const styles = useStyles();
-  const { diameter, iconSize } = DIMENSIONS[size];
 
   return (
     <Touchable
@@ -41,12 +34,26 @@ export function IconButton({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.circle, styles[variant], { width: diameter, height: diameter }]}>
-        <Icon name={icon} size={iconSize} tone={tone} />
-      </View>
+      <IconCircle {...circleProps} />
     </Touchable>
   );
 }
+
+const IconCircle = memo(function IconCircle({
+  icon,
+  variant = 'header',
+  size = 'regular',
+  tone,
+}: IconCircleProps) {
+  const styles = useStyles();
+  const { diameter, iconSize } = DIMENSIONS[size];
+
+  return (
+    <View style={[styles.circle, styles[variant], { width: diameter, height: diameter }]}>
+      <Icon name={icon} size={iconSize} tone={tone} />
+    </View>
+  );
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   target: { alignItems: 'center', justifyContent: 'center' },

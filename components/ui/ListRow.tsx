@@ -4,10 +4,10 @@ import { View, type AccessibilityProps } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useIsCompactLayout } from '@/components/ui/hooks/useIsCompactLayout';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { StatusStripe } from '@/components/ui/StatusStripe';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZES, SPACING, type Tone } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
-import { useTheme } from '@/hooks/useTheme';
 
 export type ListRowProps = AccessibilityProps & {
   title: string;
@@ -57,7 +57,6 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const styles = useStyles();
-  const { tones } = useTheme();
   const isCompact = useIsCompactLayout();
   const rowStyle = [
     styles.row,
@@ -66,29 +65,43 @@ export function ListRow({
     Boolean(action) && styles.rowWithAction,
   ];
 
+  // A wrapper is left out when it would have one child, since long lists pay for each view.
+  const titleText = (
+    <AppText
+      variant={leading ? 'bodyStrong' : 'body'}
+      tone={isDestructive ? 'expired' : 'default'}
+      style={styles.shrinkable}
+    >
+      {title}
+    </AppText>
+  );
+  const titleGroup = titleAccessory ? (
+    <View style={styles.titleGroup}>
+      {titleText}
+      {titleAccessory}
+    </View>
+  ) : (
+    titleText
+  );
+
   const content = (
     <>
       {icon && <Icon name={icon} tone={isDestructive ? 'expired' : 'primary'} />}
       {leading}
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <View style={styles.titleGroup}>
-            <AppText
-              variant={leading ? 'bodyStrong' : 'body'}
-              tone={isDestructive ? 'expired' : 'default'}
-              style={styles.shrinkable}
-            >
-              {title}
-            </AppText>
-            {titleAccessory}
+        {value || titleTrailing ? (
+          <View style={styles.titleLine}>
+            {titleGroup}
+            {value ? (
+              <AppText variant="bodyStrong" numberOfLines={2} style={styles.shrinkable}>
+                {value}
+              </AppText>
+            ) : null}
+            {titleTrailing}
           </View>
-          {value ? (
-            <AppText variant="bodyStrong" numberOfLines={2} style={styles.shrinkable}>
-              {value}
-            </AppText>
-          ) : null}
-          {titleTrailing}
-        </View>
+        ) : (
+          titleGroup
+        )}
         {children}
         {subtitle ? (
           <AppText variant="caption" tone="secondary">
@@ -104,7 +117,7 @@ export function ListRow({
   );
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, Boolean(action) && styles.containerWithAction]}>
       {onPress ? (
         <Touchable
           disabled={isDisabled}
@@ -121,16 +134,15 @@ export function ListRow({
           {content}
         </View>
       )}
-      {action ? <View style={styles.action}>{action}</View> : null}
-      {stripeTone && (
-        <View style={[styles.stripe, { backgroundColor: tones[stripeTone].indicator }]} />
-      )}
+      {action}
+      {stripeTone && <StatusStripe tone={stripeTone} />}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { flexDirection: 'row', alignItems: 'center' },
+  containerWithAction: { paddingRight: SPACING.xs },
   row: {
     flex: 1,
     flexDirection: 'row',
@@ -161,15 +173,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: 6,
     marginTop: SPACING.xs,
-  },
-  action: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
-  stripe: {
-    position: 'absolute',
-    top: SPACING.md,
-    bottom: SPACING.md,
-    left: 0,
-    width: 4,
-    borderTopRightRadius: 4,
-    borderBottomRightRadius: 4,
   },
 }));

@@ -29,6 +29,7 @@ const ACTION_WIDTH = 80;
 /** A swipe starts on the row's pressable, and its release must not count as a press. */
 const NO_OP_PRESS_HANDLERS = { onPress: () => {}, onLongPress: () => {} };
 
+/** Must be the only child of its parent view, which the actions fill in height. */
 export function SwipeableRow({
   recyclingKey,
   actions,
@@ -70,7 +71,7 @@ export function SwipeableRow({
 
   // The buttons mount only during a swipe, which keeps a scrolling list cheap.
   return (
-    <View>
+    <>
       {isRevealed && <View style={[styles.actions, { width }]}>{actions.map(renderAction)}</View>}
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View style={[styles.content, contentStyle]}>
@@ -83,7 +84,7 @@ export function SwipeableRow({
           )}
         </Animated.View>
       </GestureDetector>
-    </View>
+    </>
   );
 }
 

@@ -2,8 +2,8 @@
 export const LIST_PROPS = {
   // FlashList anchors to a visible row by default, which hides rows that appear above it.
   maintainVisibleContentPosition: { disabled: true },
-  // The default on phones, set so that the preview draws the same rows.
-  drawDistance: 250,
+  // About four spare rows. The default of 250 nearly doubles the rows that a filter redraws.
+  drawDistance: 120,
   // One screenful. The default of 2 takes five layout passes to reach the first paint.
   overrideProps: { initialDrawBatchSize: 12 },
 };

@@ -41,6 +41,8 @@ export function createFormatter(locale: string, currency: string) {
   const dateFormats = new Map<DateStyle, Intl.DateTimeFormat>();
   const moneyFormats = new Map<number, Intl.NumberFormat>();
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 3 });
+  // Each list row shows two dates, and is formatted again whenever it is recycled.
+  const shortDates = new Map<string, string>();
   const decimalSeparator = numberFormat.format(0.5).includes(',') ? ',' : '.';
 
   /** `date` is a calendar date or an instant. */
@@ -50,6 +52,15 @@ export function createFormatter(locale: string, currency: string) {
     dateFormats.set(style, dateFormat);
     // `dateFormat` keeps the time zone of its creation. Noon has the same date in both zones.
     return dateFormat.format(typeof date === 'string' ? dayjs(date).hour(12).toDate() : date);
+  }
+
+  /** Returns "7 Jul", with the year when the date is about a year or more from `today`. */
+  function formatShortDate(date: string, today: string): string {
+    const style = Math.abs(countDaysBetween(today, date)) < 335 ? 'dayMonth' : 'medium';
+    const key = `${date}/${style}`;
+    const text = shortDates.get(key) ?? formatDate(date, style);
+    shortDates.set(key, text);
+    return text;
   }
 
   /** Omits the decimals of a whole amount. */
@@ -71,6 +82,7 @@ export function createFormatter(locale: string, currency: string) {
 
   return {
     formatDate,
+    formatShortDate,
     formatMoney,
     compareNames: new Intl.Collator(locale).compare,
     formatNumber: (value: number) => numberFormat.format(value),
@@ -81,9 +93,6 @@ export function createFormatter(locale: string, currency: string) {
     /** Returns "1 item" or "3 items". */
     formatCount: (count: number, singular: string, plural = `${singular}s`) =>
       `${numberFormat.format(count)} ${count === 1 ? singular : plural}`,
-    /** Returns "7 Jul", with the year when the date is about a year or more from `today`. */
-    formatShortDate: (date: string, today: string) =>
-      formatDate(date, Math.abs(countDaysBetween(today, date)) < 335 ? 'dayMonth' : 'medium'),
     /** Returns "Yesterday", "Today" or "Tomorrow", and any other date in `style`. */
     formatRelativeDate: (date: string, today: string, style: DateStyle) =>
       RELATIVE_DAY_LABELS[countDaysBetween(today, date)] ?? formatDate(date, style),
