@@ -49,7 +49,7 @@ function LoadedInventory() {
         header={
           <InventoryControls
             view={view}
-            onStartSelection={isSelecting ? undefined : () => selection.setSelected([], true)}
+            onStartSelection={isSelecting ? undefined : selection.startSelection}
           />
         }
         emptyState={<InventoryEmptyState view={view} onAddItem={addItem} />}

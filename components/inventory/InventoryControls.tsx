@@ -2,12 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { ImportProgressBanner } from '@/components/import/ImportProgressBanner';
 import { FilterChips } from '@/components/inventory/FilterChips';
-import { ALL_FREEZERS } from '@/components/inventory/hooks/useInventoryFilters';
+import { FreezerSelector } from '@/components/inventory/FreezerSelector';
 import type { InventoryView } from '@/components/inventory/hooks/useInventoryView';
+import { InventorySearchRow } from '@/components/inventory/InventorySearchRow';
 import { TrialCountdown } from '@/components/subscription/TrialCountdown';
-import { IconButton } from '@/components/ui/IconButton';
-import { SearchField } from '@/components/ui/SearchField';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/constants/theme';
 
 interface InventoryControlsProps {
@@ -19,41 +17,25 @@ interface InventoryControlsProps {
 /** What precedes the rows. It scrolls with them, which leaves a small screen to the items. */
 export function InventoryControls({ view, onStartSelection }: InventoryControlsProps) {
   const { freezers, filters, allEntries } = view;
-  const freezerOptions = [
-    ...freezers.map(({ id, name }) => ({ value: id, label: name })),
-    { value: ALL_FREEZERS, label: 'All freezers' },
-  ];
 
   return (
     <View style={styles.controls}>
       <TrialCountdown />
       <ImportProgressBanner />
       {freezers.length > 1 && (
-        <SegmentedControl
-          label="Freezer"
-          options={freezerOptions}
-          value={filters.freezer?.id ?? ALL_FREEZERS}
-          onChange={filters.selectFreezer}
+        <FreezerSelector
+          freezers={freezers}
+          selectedFreezer={filters.freezer}
+          onSelect={filters.selectFreezer}
         />
       )}
       {allEntries.length > 0 && (
         <View style={styles.filters}>
-          <View style={styles.searchRow}>
-            <View style={styles.searchField}>
-              <SearchField
-                placeholder="Search your freezers"
-                value={filters.searchText}
-                onChangeText={(searchText) => filters.updateFilters({ searchText })}
-              />
-            </View>
-            {onStartSelection && (
-              <IconButton
-                icon="checkmark-circle-outline"
-                label="Select items"
-                onPress={onStartSelection}
-              />
-            )}
-          </View>
+          <InventorySearchRow
+            searchText={filters.searchText}
+            onChange={filters.updateFilters}
+            onStartSelection={onStartSelection}
+          />
           <FilterChips view={view} />
         </View>
       )}
@@ -64,6 +46,4 @@ export function InventoryControls({ view, onStartSelection }: InventoryControlsP
 const styles = StyleSheet.create({
   controls: { gap: SPACING.sm },
   filters: { gap: SPACING.xs },
-  searchRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  searchField: { flex: 1 },
 });

@@ -4,25 +4,17 @@ import type { ReactNode } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { TabHeader } from '@/components/ui/TabHeader';
 
-export function InventoryHeader(props: { title: string; subtitle?: ReactNode }) {
-  return (
-    <TabHeader
-      {...props}
-      isSubtitleWide
-      actions={
-        <>
-          <IconButton
-            icon="time-outline"
-            label="History"
-            onPress={() => router.navigate('/history')}
-          />
-          <IconButton
-            icon="settings-outline"
-            label="Settings"
-            onPress={() => router.navigate('/settings')}
-          />
-        </>
-      }
+const ACTIONS = (
+  <>
+    <IconButton icon="time-outline" label="History" onPress={() => router.navigate('/history')} />
+    <IconButton
+      icon="settings-outline"
+      label="Settings"
+      onPress={() => router.navigate('/settings')}
     />
-  );
+  </>
+);
+
+export function InventoryHeader(props: { title: string; subtitle?: ReactNode }) {
+  return <TabHeader {...props} isSubtitleWide actions={ACTIONS} />;
 }

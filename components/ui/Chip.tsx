@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -8,31 +8,43 @@ import { RADII, SIZES, type Tone } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useTheme } from '@/hooks/useTheme';
 
-type ChipProps = {
+type PillProps = {
   label: string;
   isSelected?: boolean;
   dotTone?: Tone;
   icon?: IconName;
   leading?: ReactNode;
+};
+
+type ChipProps = PillProps & {
   /** Without it the chip is a static tag. */
   onPress?: () => void;
   accessibilityLabel?: string;
 };
 
-export function Chip({
-  label,
-  isSelected = false,
-  dotTone,
-  icon,
-  leading,
-  onPress,
-  accessibilityLabel = label,
-}: ChipProps) {
+export function Chip({ onPress, accessibilityLabel, ...pillProps }: ChipProps) {
+  const styles = useStyles();
+  const pill = <Pill {...pillProps} />;
+
+  if (!onPress) return <View style={styles.target}>{pill}</View>;
+  return (
+    <Touchable
+      aria-label={accessibilityLabel ?? pillProps.label}
+      aria-selected={pillProps.isSelected ?? false}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      {pill}
+    </Touchable>
+  );
+}
+
+const Pill = memo(function Pill({ label, isSelected, dotTone, icon, leading }: PillProps) {
   const styles = useStyles();
   const { colors, tones } = useTheme();
   const color = isSelected ? colors.inverseText : colors.text;
 
-  const pill = (
+  return (
     <View style={[styles.pill, isSelected && styles.selected]}>
       {dotTone && <View style={[styles.dot, { backgroundColor: tones[dotTone].indicator }]} />}
       {icon && <Icon name={icon} size={16} color={color} />}
@@ -42,19 +54,7 @@ export function Chip({
       </AppText>
     </View>
   );
-
-  if (!onPress) return <View style={styles.target}>{pill}</View>;
-  return (
-    <Touchable
-      aria-label={accessibilityLabel}
-      aria-selected={isSelected}
-      onPress={() => onPress()}
-      style={styles.target}
-    >
-      {pill}
-    </Touchable>
-  );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   target: { minHeight: SIZES.touchTarget, maxWidth: 280, justifyContent: 'center' },

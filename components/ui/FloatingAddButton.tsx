@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import type { LabeledAction } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -10,7 +12,10 @@ const DIAMETER = 58;
 /** Bottom padding that lets a list's last row scroll clear of the button, also above a toast. */
 export const FLOATING_BUTTON_CLEARANCE = 144;
 
-export function FloatingAddButton({ label, onPress }: LabeledAction) {
+export const FloatingAddButton = memo(function FloatingAddButton({
+  label,
+  onPress,
+}: LabeledAction) {
   const styles = useStyles();
   const { colors } = useTheme();
 
@@ -24,7 +29,7 @@ export function FloatingAddButton({ label, onPress }: LabeledAction) {
       <Icon name="add" size={30} color={colors.onAccent} />
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   button: {

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { useContext, type ReactNode } from 'react';
+import { memo, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,7 +28,6 @@ export function Screen({
   children,
 }: ScreenProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const banner = useContext(ScreenBannerContext);
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -42,7 +41,7 @@ export function Screen({
     <View
       style={[styles.screen, { paddingTop, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <LinearGradient colors={[colors.gradientTop, colors.background]} style={styles.gradient} />
+      <SkyGradient />
       <View style={styles.banner}>{banner}</View>
       {header}
       <View style={styles.body}>
@@ -56,6 +55,14 @@ export function Screen({
     </View>
   );
 }
+
+const SkyGradient = memo(function SkyGradient() {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <LinearGradient colors={[colors.gradientTop, colors.background]} style={styles.gradient} />
+  );
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },

@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { useOpenForm } from '@/components/household/hooks/useOpenForm';
 import { usePreference } from '@/hooks/usePreference';
 import type { Freezer } from '@/lib/domain/records/freezer';
@@ -6,7 +8,10 @@ import type { Freezer } from '@/lib/domain/records/freezer';
 export function useAddItem(freezer: Freezer | null): () => void {
   const openForm = useOpenForm();
   const lastLocation = usePreference('lastLocation');
-  const params =
-    freezer && freezer.id !== lastLocation?.freezer_id ? { freezerId: freezer.id } : {};
-  return () => openForm({ pathname: '/items/new', params });
+  const freezerId = freezer?.id === lastLocation?.freezer_id ? undefined : freezer?.id;
+
+  return useCallback(
+    () => openForm({ pathname: '/items/new', params: freezerId ? { freezerId } : {} }),
+    [openForm, freezerId],
+  );
 }

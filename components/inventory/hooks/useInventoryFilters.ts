@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { useUpdatePreferences } from '@/components/household/hooks/useUpdatePreferences';
@@ -10,7 +10,7 @@ import type { Freezer } from '@/lib/domain/records/freezer';
 export const ALL_FREEZERS = 'all';
 const SEARCH_DEBOUNCE_MS = 50;
 
-interface FilterValues {
+export interface FilterValues {
   searchText: string;
   status: 'expiring' | 'expired' | null;
   category: FoodCategory | null;
@@ -39,9 +39,17 @@ export function useInventoryFilters(freezers: readonly Freezer[]) {
   const [query] = useDebounce(values.searchText.trim(), SEARCH_DEBOUNCE_MS, { leading: true });
   useExpiringLink(setValues);
 
-  function updateFilters(changes: Partial<FilterValues>): void {
+  const updateFilters = useCallback((changes: Partial<FilterValues>) => {
     setValues((current) => ({ ...current, ...changes }));
-  }
+  }, []);
+  /** `selection` is a freezer id or `ALL_FREEZERS`. Choosing one freezer ends a search. */
+  const selectFreezer = useCallback(
+    (selection: string) => {
+      updatePreferences({ freezerSelection: selection });
+      if (selection !== ALL_FREEZERS) updateFilters({ searchText: '' });
+    },
+    [updatePreferences, updateFilters],
+  );
 
   // A search covers every freezer, whichever is selected.
   const showsAllFreezers =
@@ -56,10 +64,6 @@ export function useInventoryFilters(freezers: readonly Freezer[]) {
     isFiltered: query !== '' || values.status !== null || values.category !== null,
     updateFilters,
     clearFilters: () => setValues(NO_FILTERS),
-    /** `selection` is a freezer id or `ALL_FREEZERS`. Choosing one freezer ends a search. */
-    selectFreezer(selection: string): void {
-      updatePreferences({ freezerSelection: selection });
-      if (selection !== ALL_FREEZERS) updateFilters({ searchText: '' });
-    },
+    selectFreezer,
   };
 }

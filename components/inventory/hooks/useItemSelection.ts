@@ -12,7 +12,7 @@ export function useItemSelection(allEntries: readonly InventoryEntry[]) {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
   const isActive = selectedIds !== null;
 
-  /** Also starts the selection mode, for which `entries` may be empty. */
+  /** Also starts the selection mode. */
   const setSelected = useCallback((entries: readonly InventoryEntry[], isSelected: boolean) => {
     setSelectedIds((currentIds) => {
       const nextIds = new Set(currentIds);
@@ -23,6 +23,7 @@ export function useItemSelection(allEntries: readonly InventoryEntry[]) {
       return nextIds;
     });
   }, []);
+  const startSelection = useCallback(() => setSelectedIds(new Set()), []);
   const endSelection = useCallback(() => setSelectedIds(null), []);
 
   useBackButton(endSelection, isActive);
@@ -37,8 +38,9 @@ export function useItemSelection(allEntries: readonly InventoryEntry[]) {
       selectedEntries: selectedIds ? allEntries.filter(({ item }) => selectedIds.has(item.id)) : [],
       isSelected: ({ item }: InventoryEntry) => selectedIds?.has(item.id) ?? false,
       setSelected,
+      startSelection,
       endSelection,
     }),
-    [allEntries, selectedIds, isActive, setSelected, endSelection],
+    [allEntries, selectedIds, isActive, setSelected, startSelection, endSelection],
   );
 }
