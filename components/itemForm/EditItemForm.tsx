@@ -33,7 +33,10 @@ export function EditItemForm({ entry }: { entry: InventoryEntry }) {
     () => createEditItemValues(original, formatter),
     [original, formatter],
   );
-  const form = useItemForm(initialValues, isPlanned ? original.item.unit : null);
+  const form = useItemForm(initialValues, {
+    lockedUnit: isPlanned ? original.item.unit : null,
+    shouldReinitialize: true,
+  });
   const submitOnce = useSubmitOnce(form.handleSubmit);
   const { isDirty, isSubmitting } = form.formState;
   const leaveWithoutAsking = useDiscardGuard(isDirty);

@@ -1,12 +1,11 @@
-import type { ReactNode } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { memo, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { CategoryRow } from '@/components/foods/CategoryRow';
-import { FoodPicker } from '@/components/foods/FoodPicker';
 import { AmountCard } from '@/components/itemForm/AmountCard';
 import { BestBeforeBanner } from '@/components/itemForm/BestBeforeBanner';
+import { FoodField } from '@/components/itemForm/FoodField';
 import { FrozenDateRow } from '@/components/itemForm/FrozenDateRow';
-import { useFieldChanges } from '@/components/itemForm/hooks/useFieldChanges';
 import type { ItemForm } from '@/components/itemForm/hooks/useItemForm';
 import { LocationRow } from '@/components/itemForm/LocationRow';
 import { PriceRow } from '@/components/itemForm/PriceRow';
@@ -22,11 +21,9 @@ interface ItemFieldsProps {
   amountNotice?: ReactNode;
 }
 
-/** The fields that Add item and Edit item share. */
-export function ItemFields({ form, mode, amountNotice }: ItemFieldsProps) {
-  const { control, setValue, clearErrors } = form;
-  const { changeFood } = useFieldChanges(form);
-  const { errors } = useFormState({ control, name: ['food', 'foodQuery'] });
+/** The fields that Add item and Edit item share. Each subscribes to its own part of `form`. */
+export const ItemFields = memo(function ItemFields({ form, mode, amountNotice }: ItemFieldsProps) {
+  const { control, setValue } = form;
   const [food, storageMonthsText] = useWatch({ control, name: ['food', 'storageMonths'] });
   const foodType = useRecords('foodTypes').get(food?.id ?? '');
   const isNewFood = food !== null && !foodType;
@@ -34,21 +31,9 @@ export function ItemFields({ form, mode, amountNotice }: ItemFieldsProps) {
     ? storageMonthsInputSchema.safeParse(storageMonthsText).data
     : foodType?.storage_months;
 
-  function changeFoodQuery(query: string) {
-    setValue('foodQuery', query, { shouldDirty: true });
-    clearErrors(['food', 'foodQuery']);
-  }
-
   return (
     <>
-      <FoodPicker
-        value={food}
-        onChange={changeFood}
-        onQueryChange={changeFoodQuery}
-        placeholder={mode === 'edit' ? 'Change to another food' : undefined}
-        hasRecentFoods={mode === 'add'}
-        error={(errors.foodQuery ?? errors.food)?.message}
-      />
+      <FoodField form={form} mode={mode} />
       <AmountCard form={form} isNewFood={isNewFood} />
       {amountNotice}
       <RowGroup>
@@ -71,4 +56,4 @@ export function ItemFields({ form, mode, amountNotice }: ItemFieldsProps) {
       </RowGroup>
     </>
   );
-}
+});

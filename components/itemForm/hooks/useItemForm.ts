@@ -12,10 +12,15 @@ import {
 
 export type ItemForm = UseFormReturn<ItemFormValues, unknown, ItemFormOutput>;
 
-/** The form resets when the content of `initialValues` changes. */
+interface ItemFormOptions {
+  lockedUnit?: Unit | null;
+  /** Resets the form when the content of `initialValues` changes, and once on mounting. */
+  shouldReinitialize?: boolean;
+}
+
 export function useItemForm(
   initialValues: ItemFormValues,
-  lockedUnit: Unit | null = null,
+  { lockedUnit = null, shouldReinitialize = false }: ItemFormOptions = {},
 ): ItemForm {
   const today = useToday();
   // A device in an earlier time zone may already have saved the next date.
@@ -25,5 +30,9 @@ export function useItemForm(
     [latestFrozenOn, lockedUnit],
   );
 
-  return useForm({ resolver, defaultValues: initialValues, values: initialValues });
+  return useForm({
+    resolver,
+    defaultValues: initialValues,
+    values: shouldReinitialize ? initialValues : undefined,
+  });
 }
