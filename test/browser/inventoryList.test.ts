@@ -36,8 +36,8 @@ afterEach(() => closePage?.());
 const getDeleteButton = () => page.getByRole('button', { name: 'Delete', exact: true });
 
 /** Returns the vertical position of the swiped row. */
-async function swipeFirstRow(): Promise<number> {
-  const { y, height } = await page.locator(ITEM_ROW).first().boundingBox();
+async function swipeRow(index = 0): Promise<number> {
+  const { y, height } = await page.locator(ITEM_ROW).nth(index).boundingBox();
   const centerY = y + height / 2;
   await page.mouse.move(300, centerY);
   await page.mouse.down();
@@ -48,19 +48,29 @@ async function swipeFirstRow(): Promise<number> {
 }
 
 test('a swipe reveals the actions of a row', async () => {
-  await swipeFirstRow();
+  await swipeRow();
 
   expect(await getDeleteButton().count()).toBe(1);
   expect(new URL(page.url()).pathname).toBe('/');
 });
 
 test('a tap on a swiped row closes it without opening the item', async () => {
-  const centerY = await swipeFirstRow();
+  const centerY = await swipeRow();
 
   await page.mouse.click(40, centerY);
   await getDeleteButton().waitFor({ state: 'detached' });
 
   expect(new URL(page.url()).pathname).toBe('/');
+});
+
+test('a swipe closes the row that was open', async () => {
+  await swipeRow(0);
+
+  const centerY = await swipeRow(2);
+
+  const { y, height } = await getDeleteButton().boundingBox();
+  expect(await getDeleteButton().count()).toBe(1);
+  expect(y + height / 2).toBeCloseTo(centerY, -1);
 });
 
 test('a list under a form mounts no further rows', async () => {

@@ -17,6 +17,9 @@ const ACTIVATION_DISTANCE = 10;
 /** A release is judged by where its velocity would take the row in this time. */
 const PROJECTION_SECONDS = 0.05;
 
+/** Shared by all rows, so that the start of a swipe closes any other open row. */
+const revealedRowClosers = new Set<() => void>();
+
 /** Gesture Handler's Swipeable is not used, because its six animated views double a row's cost. */
 export function useSwipeToReveal({ width, isEnabled, resetKey }: SwipeOptions) {
   const offset = useSharedValue(0);
@@ -29,10 +32,6 @@ export function useSwipeToReveal({ width, isEnabled, resetKey }: SwipeOptions) {
   }
   if (isRevealed && !isEnabled) setIsRevealed(false);
 
-  useEffect(() => {
-    if (isRevealed) return () => offset.set(0);
-  }, [isRevealed, offset]);
-
   const animateToOffset = useCallback(
     (targetOffset: number) => {
       'worklet';
@@ -44,6 +43,17 @@ export function useSwipeToReveal({ width, isEnabled, resetKey }: SwipeOptions) {
     },
     [offset],
   );
+
+  useEffect(() => {
+    if (!isRevealed) return;
+    const closeRow = () => animateToOffset(0);
+    revealedRowClosers.forEach((closeOtherRow) => closeOtherRow());
+    revealedRowClosers.add(closeRow);
+    return () => {
+      revealedRowClosers.delete(closeRow);
+      offset.set(0);
+    };
+  }, [isRevealed, animateToOffset, offset]);
 
   const gesture = useMemo(
     () =>
