@@ -76,6 +76,32 @@ test('keeps the account for a retry when the household deletion fails', async ()
   expect(await hasAccount(owner)).toBe(true);
 });
 
+test('removes a membership that begins during the deletion', async () => {
+  const { inviteCode } = await seedHousehold();
+  const user = await createUser();
+  jest.spyOn(getAuth(), 'deleteUser').mockImplementationOnce(async (userId) => {
+    await callFunction('joinHousehold', user, { code: inviteCode });
+    await getAuth().deleteUser(userId);
+  });
+
+  await callFunction('deleteAccount', user);
+
+  expect(await listPathsThatMention(user)).toEqual([]);
+});
+
+test('stops a createHousehold call that was authenticated before the deletion', async () => {
+  const user = await createUser();
+  jest.spyOn(getFirestore(), 'runTransaction').mockImplementationOnce(async (updateFunction) => {
+    await callFunction('deleteAccount', user);
+    return getFirestore().runTransaction(updateFunction);
+  });
+
+  const reason = await getErrorReason(callFunction('createHousehold', user, { name: 'Home' }));
+
+  expect(reason).toBe('signInRequired');
+  expect(await listPathsThatMention(user)).toEqual([]);
+});
+
 test('succeeds when it is called twice', async () => {
   const { owner } = await seedHousehold();
   await callFunction('deleteAccount', owner);

@@ -50,7 +50,7 @@ export const createHousehold = defineCallable(
       }
 
       writeHousehold(transaction, household, caller.id);
-      addMember(transaction, caller, profile, { household_id: household.id, role: 'owner' });
+      await addMember(transaction, caller, profile, { household_id: household.id, role: 'owner' });
       return { householdId: household.id };
     });
   },

@@ -10,7 +10,8 @@ import { CALLABLE_SCHEMAS } from '@/lib/domain/callables';
 
 const MAX_SIGN_IN_AGE_SECONDS = 5 * 60;
 
-async function deleteUserDocuments(userId: string): Promise<void> {
+async function deleteUserData(userId: string): Promise<void> {
+  await endMembership(userId);
   const purchases = await getCollection('purchases').where('buyer_id', '==', userId).get();
   const batch = getFirestore().batch();
   // The household keeps the subscription that was paid for.
@@ -28,14 +29,15 @@ export const deleteAccount = defineCallable(
       throw createCallableError('recentSignInRequired');
     }
 
-    await endMembership(auth.uid);
-    await deleteUserDocuments(auth.uid);
-    // The account goes last, so that the user can sign in and retry after a failure.
+    await deleteUserData(auth.uid);
+    // The account goes after its data, so that the user can sign in and retry after a failure.
     try {
       await getAuth().deleteUser(auth.uid);
     } catch (error) {
       if (!isUserNotFoundError(error)) throw error;
     }
+    // Another device may have joined or created a household since the first pass.
+    await deleteUserData(auth.uid);
     return {};
   },
 );

@@ -37,7 +37,7 @@ async function joinWithCode(
 
   const members = await listMembers(transaction, household.id);
   if (members.length >= LIMITS.memberCount) throw createCallableError('householdFull');
-  addMember(transaction, caller, profile, { household_id: household.id, role: 'member' });
+  await addMember(transaction, caller, profile, { household_id: household.id, role: 'member' });
   updateHousehold(transaction, household.id);
   return household.id;
 }

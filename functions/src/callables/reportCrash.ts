@@ -15,7 +15,7 @@ function redactEmailAddresses(text: string): string {
 }
 
 export const reportCrash = defineCallable(CALLABLE_SCHEMAS.reportCrash, async (report, auth) => {
-  const user = await findActiveUser(auth);
+  const user = auth && (await findActiveUser(auth.uid));
   await consumeRateLimit(user?.uid ?? SIGNED_OUT_RATE_LIMIT_ID, 'crash_reports');
 
   logger.write({

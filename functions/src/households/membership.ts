@@ -3,7 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { LIMITS } from '@/constants/limits';
 import { getReference } from '@/functions/src/database';
 import { readHousehold } from '@/functions/src/households/householdLock';
-import type { Caller } from '@/functions/src/requests/authentication';
+import { type Caller, findActiveUser } from '@/functions/src/requests/authentication';
 import { createCallableError } from '@/functions/src/requests/createCallableError';
 import type { Household } from '@/lib/domain/records/household';
 import type { UserProfile } from '@/lib/domain/records/userProfile';
@@ -36,13 +36,16 @@ function getDefaultDisplayName(email: string): string {
   return email.slice(0, email.lastIndexOf('@')).slice(0, LIMITS.displayNameLength);
 }
 
-/** `profile` is the caller's stored profile, which exists after an earlier membership. */
-export function addMember(
+/** `profile` is the caller's stored profile, read in `transaction`. */
+export async function addMember(
   transaction: Transaction,
   caller: Caller,
   profile: UserProfile | undefined,
   membership: { household_id: string; role: NonNullable<UserProfile['role']> },
-): void {
+): Promise<void> {
+  // The profile is locked by now, so deleteAccount either fails this check or sees this write.
+  if (!(await findActiveUser(caller.id))) throw createCallableError('signInRequired');
+
   const now = Date.now();
   transaction.set(getReference('users', caller.id), {
     id: caller.id,

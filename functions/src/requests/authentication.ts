@@ -15,10 +15,9 @@ export function isUserNotFoundError(error: unknown): boolean {
 }
 
 /** An ID token stays valid for up to an hour after its account is deleted or disabled. */
-export async function findActiveUser(auth: RequestAuth): Promise<UserRecord | null> {
-  if (!auth) return null;
+export async function findActiveUser(userId: string): Promise<UserRecord | null> {
   try {
-    const user = await getAuth().getUser(auth.uid);
+    const user = await getAuth().getUser(userId);
     return user.disabled ? null : user;
   } catch (error) {
     if (isUserNotFoundError(error)) return null;
@@ -27,8 +26,8 @@ export async function findActiveUser(auth: RequestAuth): Promise<UserRecord | nu
 }
 
 export async function requireConfirmedCaller(auth: RequestAuth): Promise<Caller> {
-  const user = await findActiveUser(auth);
+  const user = auth && (await findActiveUser(auth.uid));
   if (!user) throw createCallableError('signInRequired');
-  if (!auth?.token.email_verified || !user.email) throw createCallableError('emailNotConfirmed');
+  if (!auth.token.email_verified || !user.email) throw createCallableError('emailNotConfirmed');
   return { id: user.uid, email: user.email };
 }
