@@ -1,34 +1,30 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { useRequestWithToast } from '@/components/app/hooks/useRequestWithToast';
+import { useSignOut } from '@/components/auth/hooks/useSignOut';
 import { Button } from '@/components/ui/Button';
-import { useConfirm } from '@/components/ui/hooks/useConfirm';
 import { SPACING } from '@/constants/theme';
 import { useSession } from '@/hooks/useSession';
 
 /** The ways out for a user who has an account but no household, and so no Settings. */
 export function AccountLinks() {
   const session = useSession();
-  const runRequestWithToast = useRequestWithToast();
-  const askConfirmation = useConfirm();
+  const signOut = useSignOut();
 
-  async function signOut() {
+  function describeUnsyncedEdits(): string | null {
     // An expired sign-in leaves its queue in storage, which is not read before the profile.
-    const isConfirmed =
-      session.store.getState().status !== 'loadingProfile' ||
-      (await askConfirmation({
-        title: 'Sign out?',
-        message: 'Any changes that haven’t synced will be lost.',
-        confirmLabel: 'Sign out anyway',
-        isDestructive: true,
-      }));
-    if (isConfirmed) await runRequestWithToast(() => session.signOut());
+    const mayHaveQueue = session.store.getState().status === 'loadingProfile';
+    return mayHaveQueue ? 'Any changes that haven’t synced will be lost.' : null;
   }
 
   return (
     <View style={styles.links}>
-      <Button variant="text" size="small" label="Sign out" onPress={signOut} />
+      <Button
+        variant="text"
+        size="small"
+        label="Sign out"
+        onPress={() => signOut(describeUnsyncedEdits())}
+      />
       <Button
         variant="text"
         size="small"

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { useRequestWithToast } from '@/components/app/hooks/useRequestWithToast';
+import { useSignOut } from '@/components/auth/hooks/useSignOut';
 import { describeDeparture } from '@/components/settings/describeDeparture';
 import { useConfirm } from '@/components/ui/hooks/useConfirm';
 import { ListRow } from '@/components/ui/ListRow';
@@ -16,25 +17,13 @@ export function AccountSection() {
   const { formatCount } = useFormatter();
   const askConfirmation = useConfirm();
   const runRequestWithToast = useRequestWithToast();
+  const signOut = useSignOut();
 
   function describeUnsyncedEdits(): string | null {
     const { pendingMutations, failedEdits } = store.getState();
     const editCount = pendingMutations.length + failedEdits.length;
     if (editCount === 0) return null;
     return `${formatCount(editCount, 'change has', 'changes have')} not synced and will be lost.`;
-  }
-
-  async function signOut() {
-    const message = describeUnsyncedEdits();
-    const isConfirmed =
-      message === null ||
-      (await askConfirmation({
-        title: 'Sign out?',
-        message,
-        confirmLabel: 'Sign out anyway',
-        isDestructive: true,
-      }));
-    if (isConfirmed) await runRequestWithToast(session.signOut);
   }
 
   async function leaveHousehold() {
@@ -51,7 +40,12 @@ export function AccountSection() {
   return (
     <Section title="Account">
       <RowGroup>
-        <ListRow icon="log-out-outline" title="Sign out" hasChevron={false} onPress={signOut} />
+        <ListRow
+          icon="log-out-outline"
+          title="Sign out"
+          hasChevron={false}
+          onPress={() => signOut(describeUnsyncedEdits())}
+        />
         <ListRow
           icon="exit-outline"
           title="Leave household"

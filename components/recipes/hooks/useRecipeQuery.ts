@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useHouseholdClient } from '@/hooks/useHousehold';
+import { useReconnectionEffect } from '@/hooks/useReconnectionEffect';
 import { useRequest } from '@/hooks/useRequest';
 import { useServices } from '@/hooks/useServices';
 import { getRecipeClient, type RecipeClient } from '@/lib/recipes/getRecipeClient';
@@ -45,12 +46,9 @@ export function useRecipeQuery<Data>(
     };
   }, [query.status, queryKey, runRequest, store, synchronize]);
 
-  useEffect(() => {
-    if (query.status !== 'offline') return;
-    return store.subscribe((state, previousState) => {
-      if (previousState.isOffline && !state.isOffline) setResult(null);
-    });
-  }, [query.status, store]);
+  useReconnectionEffect(() => {
+    if (query.status === 'offline') setResult(null);
+  });
 
   return { query, retryQuery: () => setResult(null) };
 }

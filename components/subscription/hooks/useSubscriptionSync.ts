@@ -6,6 +6,7 @@ import { useHasEverSubscribed } from '@/components/subscription/hooks/useHasEver
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useHouseholdClient } from '@/hooks/useHousehold';
+import { useReconnectionEffect } from '@/hooks/useReconnectionEffect';
 import { useServices } from '@/hooks/useServices';
 import { getErrorReason } from '@/lib/services/BackendError';
 import type { BillingStatus } from '@/lib/services/Billing';
@@ -46,6 +47,7 @@ export function useSubscriptionSync(): void {
   useEffect(() => billing.onChange((next) => handleBillingChange(next)), [billing]);
 
   useForegroundEffect(() => void recoverSubscription());
+  useReconnectionEffect(() => void recoverSubscription());
 
   const handleAccessChange = useEffectEvent(async (isCurrent: () => boolean) => {
     const recovery = recoverSubscription();
@@ -60,13 +62,4 @@ export function useSubscriptionSync(): void {
       isCurrent = false;
     };
   }, [status]);
-
-  const handleReconnection = useEffectEvent(() => void recoverSubscription());
-  useEffect(
-    () =>
-      store.subscribe((state, previous) => {
-        if (previous.isOffline && !state.isOffline) handleReconnection();
-      }),
-    [store],
-  );
 }
