@@ -2,7 +2,7 @@ import { getEntitlement } from '@/lib/domain/getEntitlement';
 import { COLLECTION_NAMES } from '@/lib/domain/records/householdData';
 import { BackendError } from '@/lib/services/BackendError';
 import { createFakeAuth } from '@/test/fakes/createFakeAuth';
-import { buildHousehold } from '@/test/support/builders';
+import { buildHousehold, buildProfile } from '@/test/support/builders';
 
 const copyValue = (value) => JSON.parse(JSON.stringify(value));
 
@@ -42,16 +42,17 @@ export function createFakeServer() {
 
   function setMembership(userId, householdId, role = 'member') {
     const { email } = accounts.get(userId);
-    profiles.set(userId, {
-      id: userId,
-      email,
-      email_confirmed: true,
-      display_name: email.split('@')[0],
-      household_id: householdId,
-      role: householdId && role,
-      joined_at: householdId && profiles.size,
-      created_at: 0,
-    });
+    profiles.set(
+      userId,
+      buildProfile({
+        id: userId,
+        email,
+        display_name: email.split('@')[0],
+        household_id: householdId,
+        role,
+        joined_at: householdId && profiles.size,
+      }),
+    );
     notifyWatchers();
   }
 

@@ -11,6 +11,7 @@ import {
   buildItem,
   buildItemEvent,
   buildMealPlan,
+  buildProfile,
   buildStockRule,
 } from '@/test/support/builders';
 
@@ -56,19 +57,6 @@ export function seedDocuments(documents) {
   );
 }
 
-function buildProfile(id, householdId, role) {
-  return {
-    id,
-    email: `${id}@example.com`,
-    email_confirmed: true,
-    display_name: 'Alex',
-    household_id: householdId,
-    role,
-    joined_at: householdId && 1000,
-    created_at: 1000,
-  };
-}
-
 function listRecordDocuments(householdPath, records, overrides = {}) {
   return Object.fromEntries(
     Object.entries(records).flatMap(([name, list]) =>
@@ -112,12 +100,12 @@ export async function seedHousehold({
   const path = `households/${id}`;
   const getUserId = (actor) => `${actor}-${id}`;
   const profiles = [
-    buildProfile(getUserId('unconfirmed'), id, 'owner'),
-    buildProfile(getUserId('nonMember'), `other-${id}`, 'owner'),
-    buildProfile(getUserId('removed'), null, null),
-    buildProfile(getUserId('member'), id, 'member'),
-    buildProfile(getUserId('owner'), id, 'owner'),
-    buildProfile(getUserId('otherMember'), id, 'member'),
+    buildProfile({ id: getUserId('unconfirmed'), household_id: id, role: 'owner' }),
+    buildProfile({ id: getUserId('nonMember'), household_id: `other-${id}`, role: 'owner' }),
+    buildProfile({ id: getUserId('removed'), household_id: null, role: null }),
+    buildProfile({ id: getUserId('member'), household_id: id, role: 'member' }),
+    buildProfile({ id: getUserId('owner'), household_id: id, role: 'owner' }),
+    buildProfile({ id: getUserId('otherMember'), household_id: id, role: 'member' }),
   ];
   const household = buildHousehold({
     id,

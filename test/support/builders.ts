@@ -1,5 +1,6 @@
 import { MILLISECONDS_PER_DAY } from '@/lib/domain/dates';
 import { COLLECTION_NAMES } from '@/lib/domain/records/householdData';
+import type { UserProfile } from '@/lib/domain/records/userProfile';
 
 const METADATA = { version: 1, is_deleted: false, updated_at: 1000, updated_by: 'owner' };
 
@@ -16,6 +17,20 @@ export function buildHousehold({ trialAgeDays = 0, ...overrides } = {}) {
     trial_started_at: Math.round(Date.now() - trialAgeDays * MILLISECONDS_PER_DAY),
     subscription_status: 'trial',
     subscription_expires_at: null,
+    ...overrides,
+  };
+}
+
+export function buildProfile({ id, household_id, role, ...overrides }: Partial<UserProfile>) {
+  return {
+    id,
+    email: `${id}@example.com`,
+    email_confirmed: true,
+    display_name: 'Alex',
+    household_id,
+    role: household_id && role,
+    joined_at: household_id && 1000,
+    created_at: 1000,
     ...overrides,
   };
 }

@@ -8,7 +8,7 @@ import { logger } from 'firebase-functions';
 import { sandboxVerifier } from '@/dev/functions/sandboxVerifier';
 import { createFunctions } from '@/functions/src/createFunctions';
 import { MILLISECONDS_PER_DAY } from '@/lib/domain/dates';
-import { buildHousehold } from '@/test/support/builders';
+import { buildHousehold, buildProfile } from '@/test/support/builders';
 
 const REAL_TIMER_APIS = [
   'hrtime',
@@ -117,16 +117,17 @@ export async function seedHousehold({ memberCount = 0, trialAgeDays = 0 } = {}) 
   batch.set(database.doc(`households/${id}/sync/state`), { version: 1 });
   batch.set(database.doc(`households/${id}/items/beef`), { id: 'beef' });
   users.forEach((user, index) =>
-    batch.set(database.doc(`users/${user.id}`), {
-      id: user.id,
-      email: user.email,
-      email_confirmed: true,
-      display_name: 'Kim',
-      household_id: id,
-      role: index === 0 ? 'owner' : 'member',
-      joined_at: 1000 + index,
-      created_at: 1000,
-    }),
+    batch.set(
+      database.doc(`users/${user.id}`),
+      buildProfile({
+        id: user.id,
+        email: user.email,
+        display_name: 'Kim',
+        household_id: id,
+        role: index === 0 ? 'owner' : 'member',
+        joined_at: 1000 + index,
+      }),
+    ),
   );
   await batch.commit();
   return { id, inviteCode, owner: users[0], members: users.slice(1) };
