@@ -1,6 +1,7 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BulkMoveRow } from '@/components/history/BulkMoveRow';
 import { EventRow } from '@/components/history/EventRow';
 import { SectionedList } from '@/components/household/SectionedList';
 import { closeRoute } from '@/components/ui/closeRoute';
@@ -10,22 +11,51 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useRecords } from '@/hooks/useHousehold';
 import { useToday } from '@/hooks/useTime';
 import { getLocalDate } from '@/lib/domain/dates';
+import { type EventGroup, groupBulkMoves } from '@/lib/domain/history/groupBulkMoves';
 import { groupEventsByDay } from '@/lib/domain/history/groupEventsByDay';
+import type { ItemEvent } from '@/lib/domain/records/itemEvent';
+
+type ActivityRow =
+  | { type: 'event'; key: string; event: ItemEvent }
+  | { type: 'bulkMove'; key: string; events: EventGroup };
+
+function listRows(events: EventGroup, expandedKeys: readonly string[]): ActivityRow[] {
+  const eventRows = events.map((event): ActivityRow => ({ type: 'event', key: event.id, event }));
+  if (events.length === 1) return eventRows;
+
+  const key = `bulkMove/${events[0].id}`;
+  return [{ type: 'bulkMove', key, events }, ...(expandedKeys.includes(key) ? eventRows : [])];
+}
 
 export function ActivityList() {
   const events = useRecords('itemEvents');
   const today = useToday();
   const { formatRelativeDate } = useFormatter();
   const insets = useSafeAreaInsets();
+  const [expandedKeys, setExpandedKeys] = useState<readonly string[]>([]);
   const sections = useMemo(
     () =>
       groupEventsByDay(events.values()).map((day) => ({
         key: String(day.startsAt),
         getTitle: () => formatRelativeDate(getLocalDate(day.startsAt), today, 'long'),
-        rows: day.events,
+        rows: groupBulkMoves(day.events).flatMap((group) => listRows(group, expandedKeys)),
       })),
-    [events, today, formatRelativeDate],
+    [events, expandedKeys, today, formatRelativeDate],
   );
+
+  function renderRow(row: ActivityRow) {
+    if (row.type === 'event') return <EventRow event={row.event} />;
+
+    const isExpanded = expandedKeys.includes(row.key);
+    const otherKeys = expandedKeys.filter((key) => key !== row.key);
+    return (
+      <BulkMoveRow
+        events={row.events}
+        isExpanded={isExpanded}
+        onToggle={() => setExpandedKeys(isExpanded ? otherKeys : [...otherKeys, row.key])}
+      />
+    );
+  }
 
   if (sections.length === 0) {
     return (
@@ -40,8 +70,8 @@ export function ActivityList() {
   return (
     <SectionedList
       sections={sections}
-      getRowKey={(event) => event.id}
-      renderRow={(event) => <EventRow event={event} />}
+      getRowKey={(row) => row.key}
+      renderRow={renderRow}
       paddingBottom={insets.bottom + SPACING.gutter}
     />
   );

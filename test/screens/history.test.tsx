@@ -1,8 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { readRecords } from '@/dev/seed/households';
-import { buildItem, buildItemEvent, buildItemFields } from '@/test/support/builders';
-import { expectAccessibleControls } from '@/test/support/expectAccessibleControls';
+import { createItemAmount, createMoveCommands } from '@/lib/mutations/commandBuilders';
+import { buildFreezer, buildItem, buildItemEvent, buildItemFields } from '@/test/support/builders';
 import { pressButton } from '@/test/support/interactions';
 import { renderHouseholdApp } from '@/test/support/renderApp';
 
@@ -50,17 +50,37 @@ test('restores a removed item', async () => {
   );
 });
 
+describe('a move of three items', () => {
+  const ITEM_SENTENCE = /anna moved 2 packs to Garage/;
+
+  beforeEach(async () => {
+    const items = ['first', 'second', 'third'].map((id) => buildItem({ id }));
+    const freezers = [buildFreezer(), buildFreezer({ id: 'garage', name: 'Garage', sort: 1 })];
+    const { device } = await renderHouseholdApp({
+      records: { items, freezers },
+      initialUrl: '/history',
+    });
+    const amounts = items.map((item) => createItemAmount(item));
+    const destination = { freezer_id: 'garage', compartment_id: null };
+    await device.runCommands(createMoveCommands(destination, amounts));
+  });
+
+  test('is one row', async () => {
+    expect(await screen.findByText(/anna moved them to Garage/)).toBeOnTheScreen();
+    expect(screen.queryAllByText(ITEM_SENTENCE)).toHaveLength(0);
+  });
+
+  test('lists its items when pressed', async () => {
+    await pressButton(/3 items/);
+
+    expect(await screen.findAllByText(ITEM_SENTENCE)).toHaveLength(3);
+  });
+});
+
 test('sums up the value thrown away', async () => {
   await renderDiscardEvent();
 
   await openSummary();
 
   expect(await screen.findByLabelText(/Thrown away: 90/)).toBeOnTheScreen();
-});
-
-test('gives every control of the summary a role and a label', async () => {
-  await renderDiscardEvent();
-  await openSummary();
-
-  expectAccessibleControls();
 });

@@ -1,5 +1,6 @@
 import type { Formatter } from '@/lib/domain/createFormatter';
 import { getMemberName } from '@/lib/domain/getMemberName';
+import type { EventGroup } from '@/lib/domain/history/groupBulkMoves';
 import { formatLocation } from '@/lib/domain/locations';
 import type { HouseholdData } from '@/lib/domain/records/householdData';
 import type { ItemEvent, ItemEventType } from '@/lib/domain/records/itemEvent';
@@ -26,20 +27,29 @@ function getEventQuantity({ type, item, destination, quantity_delta }: ItemEvent
   return destination?.quantity ?? Math.abs(quantity_delta);
 }
 
-/** Returns a sentence such as "Anna moved 2 packs to Chest, Top". */
-export function describeEvent(
-  event: ItemEvent,
-  { members, freezers, formatter }: EventContext,
+function createSentence(
+  { type, author_id, destination }: ItemEvent,
+  amount: string,
+  { members, freezers }: EventContext,
 ): string {
-  const { type, author_id, item, destination } = event;
   const authorName = getMemberName(members, author_id);
-  const amount = formatter.formatQuantity(getEventQuantity(event), item.unit);
   const sentence = `${authorName} ${EVENT_VERBS[type]} ${amount}`;
 
   const freezer = destination && freezers.get(destination.freezer_id);
   return freezer
     ? `${sentence} to ${formatLocation(freezer, destination.compartment_id)}`
     : sentence;
+}
+
+/** Returns a sentence such as "Anna moved 2 packs to Chest, Top". */
+export function describeEvent(event: ItemEvent, context: EventContext): string {
+  const amount = context.formatter.formatQuantity(getEventQuantity(event), event.item.unit);
+  return createSentence(event, amount, context);
+}
+
+/** Returns a sentence such as "Anna moved them to Chest, Top". */
+export function describeBulkMove([event]: EventGroup, context: EventContext): string {
+  return createSentence(event, 'them', context);
 }
 
 export function canRestoreEvent({ type, quantity_delta, is_undone }: ItemEvent): boolean {
