@@ -1,9 +1,9 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { ImportProgressBanner } from '@/components/import/ImportProgressBanner';
 import { BottomActionBar } from '@/components/ui/BottomActionBar';
 import { Button } from '@/components/ui/Button';
-import { closeRoute } from '@/components/ui/closeRoute';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { StackHeader } from '@/components/ui/StackHeader';
@@ -28,7 +28,7 @@ export function ProgressStep({ itemCount }: { itemCount: number }) {
       header={<StackHeader title="Import a list" leading="close" />}
       footer={
         <BottomActionBar>
-          <Button label="Done" onPress={closeRoute} />
+          <Button label="Go to Inventory" onPress={() => router.dismissTo('/')} />
         </BottomActionBar>
       }
     >

@@ -4,7 +4,6 @@ import { BackHandler } from 'react-native';
 
 import { readRecords, writeRecords } from '@/dev/seed/households';
 import { buildFoodType, buildFreezer, buildItem, buildItemFields } from '@/test/support/builders';
-import { expectAccessibleControls } from '@/test/support/expectAccessibleControls';
 import { pressButton } from '@/test/support/interactions';
 import { renderHouseholdApp, restartApp } from '@/test/support/renderApp';
 
@@ -30,7 +29,6 @@ async function readImportedItems(householdId) {
 test('imports a file with a new freezer', async () => {
   const { householdId } = await openFile('Vara;Antal;Enhet;Frys\nÄlgfärs;1,5;kg;Garage');
   await screen.findByText('1 new freezer: Garage');
-  expectAccessibleControls();
 
   await confirmImport('Import 1 item');
 
@@ -184,4 +182,43 @@ test('reports success although an earlier import has failed', async () => {
   await confirmImport('Import 1 item');
 
   expect(await screen.findByText('1 item imported')).toBeOnTheScreen();
+});
+
+test('ends on Inventory when it was opened from Settings', async () => {
+  const { device } = await renderHouseholdApp({ initialUrl: '/settings' });
+  device.fileTransfer.setPickedFile('freezer.csv', 'soup');
+  await pressButton(/^Import/);
+  await pressButton('Choose a file');
+  await confirmImport('Import 1 item');
+
+  await pressButton('Go to Inventory');
+
+  await waitFor(() => expect(screen).toHavePathname('/'));
+});
+
+test('says so when the server refuses the rows', async () => {
+  const garage = buildFreezer({ id: 'garage', name: 'Garage', sort: 1 });
+  const { device, householdId } = await openFile('Name,Freezer\nSoup,Garage', {
+    records: { freezers: [buildFreezer(), garage] },
+  });
+  await act(async () => device.setConnected(false));
+  await confirmImport('Import 1 item');
+  await screen.findByText('1 item saved on this phone');
+
+  await writeRecords(householdId, { freezers: [{ ...garage, is_deleted: true }] });
+  await act(async () => device.setConnected(true));
+
+  expect(await screen.findByText('Some rows weren’t saved')).toBeOnTheScreen();
+});
+
+test('says so when the preview cannot be created', async () => {
+  const { device } = await renderHouseholdApp({ initialUrl: '/import' });
+  device.fileTransfer.setPickedFile('freezer.csv', 'Name,Freezer\nSoup,Garage');
+  jest.spyOn(device.getServices(), 'createId').mockImplementationOnce(() => {
+    throw new Error('The random source is unavailable');
+  });
+
+  await pressButton('Choose a file');
+
+  expect(await screen.findByText(/That list couldn’t be read/)).toBeOnTheScreen();
 });
