@@ -5,6 +5,7 @@ import DateTimePicker from 'react-native-ui-datepicker';
 
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { useIsCompactLayout } from '@/components/ui/hooks/useIsCompactLayout';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { RADII, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
@@ -38,6 +39,7 @@ export function DatePickerSheet({
   children,
 }: DatePickerSheetProps) {
   const calendarStyles = useCalendarStyles();
+  const isCompact = useIsCompactLayout();
 
   function selectDate(date: string) {
     onChange(date);
@@ -58,7 +60,7 @@ export function DatePickerSheet({
           ))}
         </View>
       )}
-      <Card style={styles.card}>
+      <Card style={isCompact ? styles.compactCard : styles.card}>
         <DateTimePicker
           mode="single"
           date={value}
@@ -82,6 +84,8 @@ const CALENDAR_COMPONENTS = {
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   card: { padding: SPACING.xs },
+  // Seven days of 44 pt need 308 pt of a 320 pt screen.
+  compactCard: { marginHorizontal: -10, paddingHorizontal: 0, paddingVertical: SPACING.xs },
 });
 
 const useCalendarStyles = createThemedStyles(({ colors }) => {
