@@ -55,7 +55,7 @@ module.exports = {
     // The other screen tests run the same code on both platforms, and would double the run time.
     createScreenProject('android', [
       'acceptance/*',
-      'designSystem',
+      'designSystem/*',
       'notifications',
       'subscription',
     ]),

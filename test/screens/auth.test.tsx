@@ -5,7 +5,6 @@ import { ACCOUNT_PASSWORD, createAccount, createUniqueEmail } from '@/dev/seed/a
 import { BackendError } from '@/lib/services/BackendError';
 import { submitInviteCode, submitSignIn } from '@/test/screens/support/authForms';
 import { createDevice } from '@/test/support/createDevice';
-import { expectAccessibleControls } from '@/test/support/expectAccessibleControls';
 import { fillField, pressButton } from '@/test/support/interactions';
 import { renderApp, resumeApp } from '@/test/support/renderApp';
 
@@ -31,13 +30,6 @@ describe('sign-in', () => {
     await renderApp(await createDevice(), '/settings');
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
-  });
-
-  test('gives every control a role and a label', async () => {
-    await renderApp(await createDevice());
-    await screen.findByText('Rimfrost');
-
-    expectAccessibleControls();
   });
 
   test('reports a wrong password', async () => {

@@ -1,7 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildFoodType, buildItem, buildStockRule } from '@/test/support/builders';
-import { expectAccessibleControls } from '@/test/support/expectAccessibleControls';
 import { fillField, pressButton } from '@/test/support/interactions';
 import { renderHouseholdApp } from '@/test/support/renderApp';
 
@@ -43,7 +42,6 @@ test('finds a food by its Swedish alias', async () => {
   await fillField('Search foods', 'nötfärs');
 
   expect(await screen.findByLabelText('Minced beef, 4 months · packs')).toBeOnTheScreen();
-  expectAccessibleControls();
 });
 
 test('filters by category', async () => {

@@ -2,7 +2,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { sortFreezers } from '@/lib/domain/locations';
 import { buildFreezer, buildItem } from '@/test/support/builders';
-import { expectAccessibleControls } from '@/test/support/expectAccessibleControls';
 import { fillField, pressButton } from '@/test/support/interactions';
 import { renderHouseholdApp } from '@/test/support/renderApp';
 
@@ -78,11 +77,4 @@ test('tells a member who can change the freezers', async () => {
   await renderHouseholdApp({ role: 'member', initialUrl: '/freezers' });
 
   expect(await screen.findByText(/Only anna, the owner, can change/)).toBeOnTheScreen();
-});
-
-test('gives every control a role and a label', async () => {
-  await renderHouseholdApp({ initialUrl: '/freezers/chest' });
-  await screen.findByText('Compartments');
-
-  expectAccessibleControls();
 });

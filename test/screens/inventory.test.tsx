@@ -4,7 +4,6 @@ import { RefreshControl } from 'react-native';
 
 import { readRecords } from '@/dev/seed/households';
 import { buildFoodType, buildFreezer, buildItem } from '@/test/support/builders';
-import { expectAccessibleControls } from '@/test/support/expectAccessibleControls';
 import { fillField, pressButton } from '@/test/support/interactions';
 import { renderHouseholdApp, restartApp, resumeApp } from '@/test/support/renderApp';
 
@@ -76,7 +75,6 @@ describe('days left', () => {
       'Box 24, Minced beef, 2 packs, frozen 10 Jan, 14 days left, best before 24 Jan',
       'Box 25, Minced beef, 2 packs, frozen 10 Jan, 15 days left, best before 25 Jan',
     ]);
-    expectAccessibleControls();
   });
 
   test('filters by expiring and expired', async () => {

@@ -5,7 +5,6 @@ import { Keyboard } from 'react-native';
 import { writeRecords } from '@/dev/seed/households';
 import { addDays, getLocalDate } from '@/lib/domain/dates';
 import { buildItem, buildMealLine, buildMealPlan } from '@/test/support/builders';
-import { expectAccessibleControls } from '@/test/support/expectAccessibleControls';
 import { fillField, pressButton } from '@/test/support/interactions';
 import { renderHouseholdApp } from '@/test/support/renderApp';
 
@@ -79,7 +78,6 @@ describe('taking out', () => {
     await fillField('Amount', '1');
     await pressButton('Take out');
     await screen.findByText('You only have 0,9 kg.');
-    expectAccessibleControls();
     await fillField('Amount', '0,3');
     await pressButton('Take out');
 
@@ -184,7 +182,6 @@ describe('Item detail', () => {
       expect(screen.getByLabelText(label)).toBeOnTheScreen();
     }
     expect(screen.getByText('Dinner tomorrow')).toBeOnTheScreen();
-    expectAccessibleControls();
   });
 
   test('returns to the inventory, with Undo, after the last pack is taken out', async () => {

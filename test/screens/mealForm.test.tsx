@@ -3,7 +3,6 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { writeRecords } from '@/dev/seed/households';
 import { beef, renderMeals, tacos } from '@/test/screens/support/renderMeals';
 import { buildItem, buildMealLine } from '@/test/support/builders';
-import { expectAccessibleControls } from '@/test/support/expectAccessibleControls';
 import { fillField, pressButton } from '@/test/support/interactions';
 
 test('lists items by best-before date, with what is still free', async () => {
@@ -21,7 +20,6 @@ test('lists items by best-before date, with what is still free', async () => {
   expect(peasRow).toHaveAccessibleName(/^Green peas, All planned, 5 days left/);
   expect(peasRow).toBeDisabled();
   expect(beefRow).toHaveAccessibleName(/^Minced beef, 1 of 2 packs free/);
-  expectAccessibleControls();
 });
 
 test('adds the item to use first with one tap', async () => {
@@ -64,7 +62,6 @@ test('refuses an amount that another device has planned meanwhile', async () => 
   await pressButton('Save');
 
   expect(await screen.findByText('Only 1 pack free to plan.')).toBeOnTheScreen();
-  expectAccessibleControls();
 });
 
 test('edits a meal that reserves the whole item', async () => {

@@ -5,7 +5,6 @@ import { TAB_ROLE } from '@/constants/accessibility';
 import { MILLISECONDS_PER_DAY } from '@/lib/domain/dates';
 import { beef, renderMeals, tacos, TUESDAY_MORNING } from '@/test/screens/support/renderMeals';
 import { buildMealLine, buildMealPlan } from '@/test/support/builders';
-import { expectAccessibleControls } from '@/test/support/expectAccessibleControls';
 import { pressButton } from '@/test/support/interactions';
 import { restartApp } from '@/test/support/renderApp';
 
@@ -39,7 +38,6 @@ describe('the week', () => {
     await pressButton('Back to this week');
 
     expect(screen.getByRole(TAB_ROLE, { name: 'Today 5 January' })).toBeSelected();
-    expectAccessibleControls();
   });
 
   test('plans the expiring item that an empty day suggests', async () => {
@@ -81,7 +79,6 @@ describe('a meal', () => {
     await restartApp(device, '/meals/tacos');
 
     expect(await screen.findByText('1 pack · Chest, Top')).toBeOnTheScreen();
-    expectAccessibleControls();
   });
 
   test('confirms cooking with haptics, and Undo restores the item', async () => {

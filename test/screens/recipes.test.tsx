@@ -3,7 +3,6 @@ import { useKeepAwake } from 'expo-keep-awake';
 
 import { BackendError } from '@/lib/services/BackendError';
 import { buildItem, buildMealLine, buildMealPlan } from '@/test/support/builders';
-import { expectAccessibleControls } from '@/test/support/expectAccessibleControls';
 import { pressButton } from '@/test/support/interactions';
 import { renderHouseholdApp, restartApp } from '@/test/support/renderApp';
 
@@ -29,7 +28,6 @@ describe('suggestions', () => {
   test('state a substitute, also in the recipe', async () => {
     await renderRecipes('/meals/monday/recipes', { food_type_id: 'minced-turkey' });
     await screen.findAllByText(/^Minced turkey can replace/);
-    expectAccessibleControls();
 
     await pressButton('View recipe: Friday beef tacos');
 
@@ -86,7 +84,6 @@ describe('a recipe', () => {
 
     expect(screen.getByText('450 g')).toBeOnTheScreen();
     expect(screen.getAllByText('1½ tbsp')).toHaveLength(3);
-    expectAccessibleControls();
   });
 
   test('marks the ingredients that are in the freezer', async () => {

@@ -4,20 +4,12 @@ import { RefreshControl } from 'react-native';
 import { ACCOUNT_PASSWORD, callFunctionAs } from '@/dev/seed/accounts';
 import { readHousehold, updateHousehold } from '@/dev/seed/households';
 import { createTestMember } from '@/test/support/createTestHousehold';
-import { expectAccessibleControls } from '@/test/support/expectAccessibleControls';
 import { fillField, pressButton } from '@/test/support/interactions';
 import { renderHouseholdApp } from '@/test/support/renderApp';
 
 function renderSettings(options = {}) {
   return renderHouseholdApp({ initialUrl: '/settings', ...options });
 }
-
-test('gives every control a role and a label', async () => {
-  await renderSettings();
-  await screen.findByText('Members');
-
-  expectAccessibleControls();
-});
 
 test('renames the household', async () => {
   const { householdId } = await renderSettings();

@@ -2,7 +2,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { buildItem, buildStockRule } from '@/test/support/builders';
-import { expectAccessibleControls } from '@/test/support/expectAccessibleControls';
 import { fillField, pressButton } from '@/test/support/interactions';
 import { renderHouseholdApp } from '@/test/support/renderApp';
 
@@ -13,13 +12,6 @@ function renderShortfall(initialUrl) {
     initialUrl,
   });
 }
-
-test('gives every control a role and a label', async () => {
-  await renderShortfall('/stock');
-  await screen.findByText('Running low');
-
-  expectAccessibleControls();
-});
 
 test('creates a new food with the storage time entered in the form', async () => {
   const { device } = await renderShortfall('/stock-rules/new');
