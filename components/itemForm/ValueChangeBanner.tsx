@@ -6,10 +6,12 @@ import { useFormatter } from '@/hooks/useFormatter';
 import type { Item } from '@/lib/domain/records/item';
 import { calculateItemValue } from '@/lib/domain/value';
 import { calculateFormAmounts } from '@/lib/itemForm/calculateFormAmounts';
+import { withTotalPrice } from '@/lib/itemForm/priceInput';
 
-/** Shows what a change of unit does to the value, since the unit price stays the same number. */
+/** Shows what a change of unit does to the value, which differs only after a typed price. */
 export function ValueChangeBanner({ form, item }: { form: ItemForm; item: Item }) {
-  const { formatMoney, formatDecimalInput } = useFormatter();
+  const formatter = useFormatter();
+  const { formatMoney } = formatter;
   const [quantity, unit, price] = useWatch({
     control: form.control,
     name: ['quantity', 'unit', 'price'],
@@ -24,8 +26,7 @@ export function ValueChangeBanner({ form, item }: { form: ItemForm; item: Item }
   }
 
   function setTotalPrice(total: number) {
-    const text = formatDecimalInput(Number(total.toFixed(2)));
-    form.setValue('price', { ...price, mode: 'total', text }, { shouldDirty: true });
+    form.setValue('price', withTotalPrice(price, total, formatter), { shouldDirty: true });
   }
 
   return (

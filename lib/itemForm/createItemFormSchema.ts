@@ -44,6 +44,8 @@ function createInputSchema({ latestFrozenOn, lockedUnit }: ItemFormConstraints) 
     ),
     bestBeforeOverride: itemFieldsSchema.shape.best_before_override,
     price: z.custom<PriceInput>(),
+    /** The amount that the form opened with, which `price.initialUnitPrice` belongs to. */
+    initialAmount: z.custom<{ quantity: number; unit: Unit }>(),
     label: createOptionalTextSchema(itemFieldsSchema.shape.label),
     note: createOptionalTextSchema(itemFieldsSchema.shape.note),
   });

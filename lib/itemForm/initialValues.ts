@@ -68,12 +68,13 @@ export function createNewItemValues(routeParams: object, context: NewItemContext
   const prefill = prefillSchema.parse(routeParams);
   const food = resolveFood(prefill, context);
   const unit = prefill.unit ?? (food ? getInitialUnit(food, context.data.stockRules) : 'pcs');
+  const quantity = prefill.quantity ?? getDefaultQuantity(unit);
 
   return {
     food,
     foodQuery: '',
     storageMonths: String(food?.storage_months ?? DEFAULT_STORAGE_MONTHS),
-    quantity: context.formatter.formatDecimalInput(prefill.quantity ?? getDefaultQuantity(unit)),
+    quantity: context.formatter.formatDecimalInput(quantity),
     unit,
     isQuantityDefault: prefill.quantity === null,
     isUnitDefault: prefill.unit === null,
@@ -81,6 +82,7 @@ export function createNewItemValues(routeParams: object, context: NewItemContext
     frozenOn: context.frozenOn,
     bestBeforeOverride: null,
     price: createPriceInput(unit, prefill.unitPrice),
+    initialAmount: { quantity, unit },
     label: prefill.label ?? '',
     note: '',
   };
@@ -102,6 +104,7 @@ export function createEditItemValues(
     frozenOn: item.frozen_on,
     bestBeforeOverride: item.best_before_override,
     price: createPriceInput(item.unit, item.unit_price),
+    initialAmount: { quantity: item.quantity, unit: item.unit },
     label: item.label ?? '',
     note: item.note ?? '',
   };

@@ -1,3 +1,4 @@
+import type { Formatter } from '@/lib/domain/createFormatter';
 import { parseDecimal } from '@/lib/domain/parseDecimal';
 import type { Unit } from '@/lib/domain/records/fields';
 
@@ -13,6 +14,23 @@ export interface PriceInput {
 /** A price for one gram is too small to read, so grams start with the total. */
 export function createPriceInput(unit: Unit, initialUnitPrice: number | null): PriceInput {
   return { mode: unit === 'g' ? 'total' : 'unit', text: null, initialUnitPrice };
+}
+
+/** Returns `input` as if `total` had been typed as the price of the whole amount. */
+export function withTotalPrice(input: PriceInput, total: number, formatter: Formatter): PriceInput {
+  return { ...input, mode: 'total', text: formatter.formatDecimalInput(Number(total.toFixed(2))) };
+}
+
+/** A price for one unit is wrong for another, so a change of unit keeps the initial total. */
+export function convertInitialPrice(
+  initialUnitPrice: number | null,
+  initialAmount: { quantity: number; unit: Unit },
+  unit: Unit,
+  formatter: Formatter,
+): PriceInput {
+  const input = createPriceInput(unit, initialUnitPrice);
+  if (initialUnitPrice === null || unit === initialAmount.unit) return input;
+  return withTotalPrice(input, initialUnitPrice * initialAmount.quantity, formatter);
 }
 
 /** Returns the unrounded unit price: null without a price, NaN when `text` is not a number. */

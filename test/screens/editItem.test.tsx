@@ -41,16 +41,44 @@ test('refuses 2000 g for 2 kg that a meal uses', async () => {
   expect(listItems(device)[0]).toMatchObject({ quantity: 2, unit: 'kg' });
 });
 
-test('shows the value after a change of unit, and can keep the previous one', async () => {
-  const { device } = await openEditForm({ items: [buildItem({ unit: 'kg', unit_price: 100 })] });
+describe('a change of unit', () => {
+  const records = { items: [buildItem({ unit: 'kg', unit_price: 100 })] };
 
-  await pressRadio('g');
-  await fillField('Quantity', '2000');
-  expect(await screen.findByText(/the value becomes 200\s000\skr/)).toBeOnTheScreen();
-  await pressButton(/^Keep 200/);
-  await saveForm();
+  test('keeps the value', async () => {
+    const { device } = await openEditForm(records);
 
-  expect(listItems(device)[0]).toMatchObject({ quantity: 2000, unit: 'g', unit_price: 0.1 });
+    await pressRadio('g');
+    await fillField('Quantity', '2000');
+    await screen.findByText(/The value stays 200\skr/);
+    await saveForm();
+
+    expect(listItems(device)[0]).toMatchObject({ quantity: 2000, unit: 'g', unit_price: 0.1 });
+  });
+
+  test('that is reverted keeps the unit price', async () => {
+    const { device } = await openEditForm(records);
+
+    await pressRadio('g');
+    await pressRadio('kg');
+    await fillField('Quantity', '3');
+    await saveForm();
+
+    expect(listItems(device)[0]).toMatchObject({ quantity: 3, unit: 'kg', unit_price: 100 });
+  });
+
+  test('shows the value of a typed price, and can restore the previous one', async () => {
+    const { device } = await openEditForm(records);
+    await pressButton(/Price/);
+    await fillField('Price', '90');
+
+    await pressRadio('g');
+    await fillField('Quantity', '2000');
+    await screen.findByText(/the value becomes 180\s000\skr/);
+    await pressButton(/^Keep 200/);
+    await saveForm();
+
+    expect(listItems(device)[0]).toMatchObject({ quantity: 2000, unit: 'g', unit_price: 0.1 });
+  });
 });
 
 test('asks before lowering the quantity below the planned one', async () => {

@@ -4,7 +4,7 @@ import { useHouseholdClient } from '@/hooks/useHousehold';
 import { getDefaultQuantity } from '@/lib/domain/quantity';
 import type { Unit } from '@/lib/domain/records/fields';
 import { getInitialUnit } from '@/lib/itemForm/getInitialUnit';
-import { createPriceInput } from '@/lib/itemForm/priceInput';
+import { convertInitialPrice } from '@/lib/itemForm/priceInput';
 import type { FoodReference } from '@/lib/mutations/commands';
 
 const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
@@ -12,16 +12,17 @@ const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 /** The changes that also affect other fields. */
 export function useFieldChanges({ getValues, setValue, getFieldState }: ItemForm) {
   const { store } = useHouseholdClient();
-  const { formatDecimalInput } = useFormatter();
+  const formatter = useFormatter();
 
   function applyUnit(unit: Unit) {
-    const { isQuantityDefault, price } = getValues();
+    const { isQuantityDefault, price, initialAmount } = getValues();
     setValue('unit', unit, CHANGE_OPTIONS);
     if (isQuantityDefault) {
-      setValue('quantity', formatDecimalInput(getDefaultQuantity(unit)), CHANGE_OPTIONS);
+      setValue('quantity', formatter.formatDecimalInput(getDefaultQuantity(unit)), CHANGE_OPTIONS);
     }
-    if (price.text === null && !getFieldState('price').isTouched) {
-      setValue('price', createPriceInput(unit, price.initialUnitPrice), { shouldDirty: true });
+    if (!getFieldState('price').isTouched) {
+      const nextPrice = convertInitialPrice(price.initialUnitPrice, initialAmount, unit, formatter);
+      setValue('price', nextPrice, { shouldDirty: true });
     }
   }
 
