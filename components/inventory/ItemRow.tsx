@@ -15,6 +15,7 @@ import { type SwipeAction, SwipeableRow } from '@/components/ui/SwipeableRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHousehold } from '@/hooks/useHousehold';
 import { calculateDaysLeft, formatDaysLeft, getExpiryStatus } from '@/lib/domain/expiry';
+import { insertNoBreakSpaces } from '@/lib/domain/insertNoBreakSpaces';
 import type { InventoryEntry } from '@/lib/domain/inventoryEntries';
 
 interface ItemRowProps {
@@ -124,7 +125,7 @@ export const ItemRow = memo(function ItemRow({
             {...pressableProps}
             aria-label={accessibilityLabel}
             title={name}
-            subtitle={details.join(' · ')}
+            subtitle={insertNoBreakSpaces(details.join(' · '))}
             stripeTone={status === 'fresh' ? undefined : status}
             leading={<ArtworkTile artworkId={foodType.artwork_id} category={foodType.category} />}
             titleAccessory={

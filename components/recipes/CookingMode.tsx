@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo, type ScrollView, StyleSheet } from 'react-native';
 
 import { useMealActions } from '@/components/meals/hooks/useMealActions';
 import { useMealFoods } from '@/components/recipes/hooks/useMealFoods';
@@ -13,12 +13,12 @@ import { Card } from '@/components/ui/Card';
 import { closeRoute } from '@/components/ui/closeRoute';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { Sheet } from '@/components/ui/Sheet';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
+import { insertNoBreakSpaces } from '@/lib/domain/insertNoBreakSpaces';
 import type { Recipe } from '@/lib/domain/recipe';
-import { formatStep } from '@/lib/domain/recipes/recipeText';
 import type { MealPlan } from '@/lib/domain/records/mealPlan';
 
 type CookingModeProps = { recipe: Recipe; servingCount: number; mealPlan: MealPlan | null };
@@ -29,8 +29,13 @@ export function CookingMode({ recipe, servingCount, mealPlan }: CookingModeProps
   const { cookMeal } = useMealActions();
   const mealFoods = useMealFoods(mealPlan);
   const [stepIndex, setStepIndex] = useState(0);
-  const [areIngredientsOpen, setAreIngredientsOpen] = useState(false);
+  const scrollViewRef = useRef<ScrollView>(null);
   const { steps } = recipe;
+
+  // A new step must be in view, also after a scroll to the ingredients.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [stepIndex]);
 
   function showStep(index: number) {
     setStepIndex(index);
@@ -51,6 +56,7 @@ export function CookingMode({ recipe, servingCount, mealPlan }: CookingModeProps
 
   return (
     <ScrollScreen
+      scrollViewRef={scrollViewRef}
       header={<StackHeader title={recipe.title} leading="close" />}
       footer={
         <BottomActionBar>
@@ -69,28 +75,16 @@ export function CookingMode({ recipe, servingCount, mealPlan }: CookingModeProps
           Step {stepIndex + 1} of {steps.length}
         </AppText>
         <ProgressBar label="Recipe progress" progress={(stepIndex + 1) / steps.length} />
-        <AppText style={styles.step}>{formatStep(steps[stepIndex] ?? '')}</AppText>
+        <AppText style={styles.step}>{insertNoBreakSpaces(steps[stepIndex] ?? '')}</AppText>
       </Card>
-      <Button
-        label="Ingredients"
-        icon="list-outline"
-        variant="soft"
-        onPress={() => setAreIngredientsOpen(true)}
-      />
-      <Sheet
-        isOpen={areIngredientsOpen}
-        onClose={() => setAreIngredientsOpen(false)}
-        title="Ingredients"
-        message={`For ${formatCount(servingCount, 'serving')}`}
-      >
-        <IngredientList recipe={recipe} servingCount={servingCount} mealFoods={mealFoods} />
-      </Sheet>
+      <SectionHeader title="Ingredients" detail={`For ${formatCount(servingCount, 'serving')}`} />
+      <IngredientList recipe={recipe} servingCount={servingCount} mealFoods={mealFoods} />
     </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, padding: SPACING.lg },
+  card: { minHeight: 260, padding: SPACING.lg },
   // Legible from the stove, an arm's length from the phone.
   step: { paddingTop: SPACING.md, fontSize: 24, lineHeight: 34 },
 });

@@ -22,6 +22,15 @@ interface RecipeCardProps {
 export function RecipeCard({ suggestion, plannedFoodCount, isAttached, onOpen }: RecipeCardProps) {
   const { recipe, matches } = suggestion;
   const isCompact = useIsCompactLayout();
+  const viewButton = (
+    <Button
+      label="View recipe"
+      accessibilityLabel={`View recipe: ${recipe.title}`}
+      variant="soft"
+      size="small"
+      onPress={onOpen}
+    />
+  );
 
   return (
     <Card style={styles.card}>
@@ -30,8 +39,8 @@ export function RecipeCard({ suggestion, plannedFoodCount, isAttached, onOpen }:
         <RecipeImage recipe={recipe} />
       </Touchable>
       <View style={styles.body}>
-        <View style={[styles.summary, !isCompact && styles.summaryRow]}>
-          <View style={!isCompact && styles.titles}>
+        <View style={styles.summary}>
+          <View style={styles.titles}>
             <AppText role="heading" variant="heading">
               {recipe.title}
             </AppText>
@@ -39,19 +48,14 @@ export function RecipeCard({ suggestion, plannedFoodCount, isAttached, onOpen }:
               {formatDuration(recipe.duration_minutes)} · serves {recipe.serving_count}
             </AppText>
           </View>
-          <Button
-            label="View recipe"
-            accessibilityLabel={`View recipe: ${recipe.title}`}
-            variant="soft"
-            size="small"
-            onPress={onOpen}
-          />
+          {!isCompact && viewButton}
         </View>
         <View style={styles.badges}>
           <Badge label={formatMatches(matches, plannedFoodCount)} tone="fresh" />
           {isAttached && <Badge label="Chosen for this meal" tone="primary" />}
         </View>
         <SubstituteNotes matches={matches} />
+        {isCompact && viewButton}
       </View>
     </Card>
   );
@@ -61,8 +65,7 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   image: { overflow: 'hidden', borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   body: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md },
-  summary: { gap: SPACING.sm },
-  summaryRow: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   titles: { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
-import { formatStep } from '@/lib/domain/recipes/recipeText';
+import { insertNoBreakSpaces } from '@/lib/domain/insertNoBreakSpaces';
 
 export function StepList({ steps }: { steps: string[] }) {
   const styles = useStyles();
@@ -18,7 +18,7 @@ export function StepList({ steps }: { steps: string[] }) {
               {index + 1}
             </AppText>
           </View>
-          <AppText style={styles.step}>{formatStep(step)}</AppText>
+          <AppText style={styles.step}>{insertNoBreakSpaces(step)}</AppText>
         </View>
       ))}
     </RowGroup>

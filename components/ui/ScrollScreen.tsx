@@ -1,15 +1,19 @@
+import type { Ref } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 
 import { useScrollContentStyle } from '@/components/ui/hooks/useScrollContentStyle';
 import { Screen, type ScreenProps } from '@/components/ui/Screen';
 
 type ScrollScreenProps = ScreenProps &
-  Pick<ScrollViewProps, 'refreshControl' | 'contentContainerStyle'>;
+  Pick<ScrollViewProps, 'refreshControl' | 'contentContainerStyle'> & {
+    scrollViewRef?: Ref<ScrollView>;
+  };
 
 export function ScrollScreen({
   children,
   refreshControl,
   contentContainerStyle,
+  scrollViewRef,
   ...screenProps
 }: ScrollScreenProps) {
   const contentStyle = useScrollContentStyle(screenProps);
@@ -17,6 +21,7 @@ export function ScrollScreen({
   return (
     <Screen {...screenProps}>
       <ScrollView
+        ref={scrollViewRef}
         contentContainerStyle={[contentStyle, contentContainerStyle]}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

@@ -17,8 +17,3 @@ export function formatMatches(matches: readonly RecipeMatch[], plannedFoodCount:
   }
   return `Uses ${plannedFoodCount === 2 ? 'both' : `all ${plannedFoodCount}`} planned foods`;
 }
-
-/** Keeps each number on the same line as its unit, as in "74 °C". */
-export function formatStep(step: string): string {
-  return step.replace(/(\d) /g, '$1\u00A0');
-}
