@@ -67,7 +67,7 @@ export const darkTheme: Theme = {
     gradientTop: '#123B66',
     background: '#0B1424',
     surface: '#16233A',
-    surfaceTranslucent: '#253951E6',
+    surfaceTranslucent: '#24446C',
     surfacePressed: '#1F304C',
     border: '#263752',
     borderStrong: '#3B4F70',
@@ -132,5 +132,11 @@ export const TYPOGRAPHY = {
   smallStrong: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
 } as const;
 
-/** Caps for `maxFontSizeMultiplier`. Titles start large, and tab labels share one fixed row. */
-export const MAX_FONT_SCALES = { text: 2, title: 1.5, tab: 1.2 } as const;
+/** Caps for `maxFontSizeMultiplier`. Titles start large, and the others share a fixed row. */
+export const MAX_FONT_SCALES = {
+  text: 2,
+  title: 1.5,
+  segment: 1.5,
+  header: 1.2,
+  tab: 1.2,
+} as const;

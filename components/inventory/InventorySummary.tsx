@@ -1,6 +1,7 @@
 import { memo } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
+import { MAX_FONT_SCALES } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { InventoryEntry } from '@/lib/domain/inventoryEntries';
 import { calculateFreezerValue } from '@/lib/domain/value';
@@ -16,7 +17,9 @@ export const InventorySummary = memo(function InventorySummary({
 
   return (
     <>
-      <AppText variant="labelStrong">{formatMoney(totalValue)}</AppText>
+      <AppText variant="labelStrong" maxFontSizeMultiplier={MAX_FONT_SCALES.title}>
+        {formatMoney(totalValue)}
+      </AppText>
       {` · ${formatCount(entries.length, 'item')}`}
       {unpricedItemCount > 0 && ` · ${formatCount(unpricedItemCount, 'item')} unpriced`}
     </>

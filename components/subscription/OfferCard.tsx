@@ -33,6 +33,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     columnGap: SPACING.md,
     paddingHorizontal: SPACING.gutter,

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { SPACING, type Tone, TONES } from '@/constants/theme';
+import { RADII, SPACING, type Tone, TONES } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
 type BadgeProps = { label: string; tone?: Tone; style?: StyleProp<TextStyle> };
@@ -22,5 +22,10 @@ const useFillStyles = createThemedStyles(({ tones }) =>
 );
 
 const styles = StyleSheet.create({
-  badge: { maxWidth: '100%', paddingHorizontal: SPACING.sm, paddingVertical: 2, borderRadius: 10 },
+  badge: {
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 2,
+    borderRadius: RADII.field,
+  },
 });

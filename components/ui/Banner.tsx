@@ -1,11 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import type { LabeledAction } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADII, SPACING, type Tone } from '@/constants/theme';
+import { MAX_FONT_SCALES, RADII, SPACING, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 type BannerProps = {
@@ -16,6 +22,8 @@ type BannerProps = {
   action?: LabeledAction & { accessibilityLabel?: string };
   size?: 'regular' | 'compact';
   isBold?: boolean;
+  /** Fills it like a card, since the primary tone's fill vanishes into the gradient. */
+  isOnGradient?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -26,13 +34,19 @@ export function Banner({
   action,
   size = 'regular',
   isBold = false,
+  isOnGradient = false,
   style,
 }: BannerProps) {
-  const { tones } = useTheme();
+  const { colors, tones } = useTheme();
+  const backgroundColor = isOnGradient ? colors.surface : tones[tone].fill;
+  // Beside large text, the action would leave room for one word on each line.
+  const isStacked = useWindowDimensions().fontScale >= MAX_FONT_SCALES.title && size === 'regular';
   const variants = TEXT_VARIANTS[size];
 
   return (
-    <View style={[styles.banner, styles[size], { backgroundColor: tones[tone].fill }, style]}>
+    <View
+      style={[styles.banner, styles[size], isStacked && styles.stacked, { backgroundColor }, style]}
+    >
       {icon && <Icon name={icon} size={size === 'compact' ? 16 : 20} tone={tone} />}
       <AppText variant={isBold ? variants.bold : variants.plain} tone={tone} style={styles.message}>
         {message}
@@ -41,7 +55,7 @@ export function Banner({
         <Touchable
           aria-label={action.accessibilityLabel ?? action.label}
           onPress={() => action.onPress()}
-          style={styles.action}
+          style={isStacked ? styles.stackedAction : styles.action}
         >
           <AppText variant={variants.bold} tone={tone} align="right">
             {action.label}
@@ -62,5 +76,7 @@ const styles = StyleSheet.create({
   regular: { minHeight: 46, paddingHorizontal: 14, borderRadius: RADII.button },
   compact: { paddingHorizontal: SPACING.md, borderRadius: SPACING.md },
   message: { flex: 1, paddingVertical: SPACING.sm },
+  stacked: { flexWrap: 'wrap', rowGap: 0 },
+  stackedAction: { width: '100%' },
   action: { maxWidth: '40%', justifyContent: 'center' },
 });

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADII } from '@/constants/theme';
+import { MAX_FONT_SCALES, RADII } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
 type SegmentedControlProps<Value> = {
@@ -69,6 +69,7 @@ export function SegmentedControl<Value extends string | number>({
                   variant="labelStrong"
                   tone={isSelected ? 'onPrimary' : 'secondary'}
                   numberOfLines={1}
+                  maxFontSizeMultiplier={MAX_FONT_SCALES.segment}
                 >
                   {option.label}
                 </AppText>

@@ -155,7 +155,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.borderStrong,
   },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1, paddingLeft: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  title: { flex: 1, paddingLeft: SPACING.xs, paddingVertical: SPACING.sm },
   message: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
 }));

@@ -11,14 +11,15 @@ import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 const PULSE_DURATION_MS = 800;
+const MIN_OPACITY = 0.6;
 
 /** Pulses the `SkeletonBlock`s inside it. Reanimated skips the pulse under reduced motion. */
 export function Skeleton({ children }: { children: ReactNode }) {
-  const opacity = useSharedValue(0.55);
+  const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), -1, true));
+    opacity.set(withRepeat(withTiming(MIN_OPACITY, { duration: PULSE_DURATION_MS }), -1, true));
   }, [opacity]);
 
   return (

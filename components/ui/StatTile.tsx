@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, type TextTone } from '@/components/ui/AppText';
@@ -22,15 +22,24 @@ export function StatTile({ value, label, tone }: StatTileProps) {
 
 /** Shares its width between tiles, and wraps them when their text needs more. */
 export function StatTileRow({ children }: { children: ReactNode }) {
-  return <View style={styles.row}>{children}</View>;
+  const tiles = Children.toArray(children).filter(isValidElement);
+
+  return (
+    <View style={styles.row}>
+      {tiles.map((tile) => (
+        <View key={tile.key} style={[styles.cell, { minWidth: tiles.length > 2 ? '30%' : '48%' }]}>
+          {tile}
+        </View>
+      ))}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  cell: { flexGrow: 1, flexShrink: 1 },
   tile: {
     flexGrow: 1,
-    flexShrink: 1,
-    minWidth: '30%',
     justifyContent: 'center',
     gap: 2,
     paddingHorizontal: SPACING.sm,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { useIsCompactLayout } from '@/components/ui/hooks/useIsCompactLayout';
-import { MAX_FONT_SCALES, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALES, SIZES, SPACING } from '@/constants/theme';
 
 type TabHeaderProps = {
   title: string;
@@ -25,7 +25,12 @@ export function TabHeader({ title, subtitle, isSubtitleWide = false, actions }: 
     <View style={styles.header}>
       <View style={styles.row}>
         <View style={styles.titles}>
-          <AppText role="heading" variant="largeTitle" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant="largeTitle"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.header}
+          >
             {title}
           </AppText>
           {!isStacked && subtitleText}
@@ -39,10 +44,16 @@ export function TabHeader({ title, subtitle, isSubtitleWide = false, actions }: 
 
 const styles = StyleSheet.create({
   header: {
+    gap: 2,
     paddingLeft: SPACING.gutter + SPACING.xs,
     paddingRight: SPACING.gutter,
     paddingBottom: SPACING.sm,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  row: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
   titles: { flex: 1 },
 });
