@@ -40,6 +40,7 @@ export const PreviewItemRow = memo(function PreviewItemRow({
   const value = calculateItemValue(fields);
   const isNewFood = food.foodType === null;
   const isDuplicate = row.status === 'duplicate';
+  const isExpired = row.bestBefore < today;
 
   const frozenText = notices.includes('defaultDate')
     ? 'today'
@@ -84,9 +85,12 @@ export const PreviewItemRow = memo(function PreviewItemRow({
           {`Line ${row.lineNumber}: ${warning}`}
         </AppText>
       ))}
-      {(isDuplicate || isNewFood) && (
+      {(isDuplicate || isExpired || isNewFood) && (
         <View style={styles.badges}>
-          {isDuplicate && <Badge tone="expiring" label={`Duplicate · line ${row.lineNumber}`} />}
+          {isDuplicate && (
+            <Badge tone="expiring" label={`Line ${row.lineNumber} · already in the freezer`} />
+          )}
+          {isExpired && <Badge tone="expired" label="Past its best" />}
           {isNewFood && (
             <Badge
               tone="primary"

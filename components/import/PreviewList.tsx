@@ -22,7 +22,11 @@ type PreviewListProps = {
 
 const FILTERS: { label: string; dotTone?: Tone; matchesRow(row: PreviewRow): boolean }[] = [
   { label: 'All', matchesRow: () => true },
-  { label: 'Skipped', dotTone: 'expired', matchesRow: (row) => row.status === 'skipped' },
+  {
+    label: 'Skipped',
+    dotTone: 'expired',
+    matchesRow: (row) => row.status === 'skipped' && row.problem.code !== 'needsAnswer',
+  },
   { label: 'Duplicates', dotTone: 'expiring', matchesRow: (row) => row.status === 'duplicate' },
   {
     label: 'New foods',

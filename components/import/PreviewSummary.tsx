@@ -1,5 +1,5 @@
 import { describeAdditions } from '@/components/import/describeAdditions';
-import { LIMIT_MESSAGES, SUMMARY_NOTICE_MESSAGES } from '@/components/import/importMessages';
+import { getLimitMessage, SUMMARY_NOTICE_MESSAGES } from '@/components/import/importMessages';
 import { ArtworkTile } from '@/components/ui/ArtworkTile';
 import { Banner } from '@/components/ui/Banner';
 import { ListRow } from '@/components/ui/ListRow';
@@ -30,7 +30,11 @@ export function PreviewSummary({ fileName, rows, plan }: PreviewSummaryProps) {
   return (
     <>
       {plan.exceededLimit && (
-        <Banner tone="expired" icon="alert-circle" message={LIMIT_MESSAGES[plan.exceededLimit]} />
+        <Banner
+          tone="expired"
+          icon="alert-circle"
+          message={getLimitMessage(plan.exceededLimit, formatter)}
+        />
       )}
       <RowGroup>
         <ListRow

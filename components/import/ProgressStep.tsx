@@ -40,11 +40,11 @@ export function ProgressStep({ itemCount }: { itemCount: number }) {
         />
       ) : (
         <EmptyState
-          artworkId={isPending ? 'cloud-with-snow' : 'party-popper'}
+          artworkId={isPending ? 'clipboard' : 'party-popper'}
           title={isPending ? `${itemCountText} saved on this phone` : `${itemCountText} imported`}
           message={
             isPending
-              ? 'You can close this. Syncing carries on, also after a restart.'
+              ? 'You can close this. Syncing carries on, even after a restart.'
               : 'Your whole household can see them.'
           }
         />

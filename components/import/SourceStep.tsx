@@ -14,6 +14,7 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/theme';
 import type { useImportSource } from '@/hooks/import/useImportSource';
+import { useFormatter } from '@/hooks/useFormatter';
 
 type SourceStepProps = {
   source: ReturnType<typeof useImportSource>;
@@ -22,6 +23,7 @@ type SourceStepProps = {
 };
 
 export function SourceStep({ source, text, onChangeText }: SourceStepProps) {
+  const formatter = useFormatter();
   const { state, loadText, loadFile, loadClipboard } = source;
 
   return (
@@ -38,7 +40,7 @@ export function SourceStep({ source, text, onChangeText }: SourceStepProps) {
           <Banner
             tone="expired"
             icon="alert-circle"
-            message={getSourceProblemMessage(state.problem)}
+            message={getSourceProblemMessage(state.problem, formatter)}
           />
         </View>
       ) : (

@@ -1,4 +1,5 @@
 import { LIMITS } from '@/constants/limits';
+import type { Formatter } from '@/lib/domain/createFormatter';
 import type { ExceededLimit } from '@/lib/transfer/createImportPlan';
 import type { RowNotice, RowProblem, SourceProblem } from '@/lib/transfer/importProblems';
 import { MAX_COLUMN_COUNT } from '@/lib/transfer/table/detectLayout';
@@ -33,15 +34,22 @@ export const SUMMARY_NOTICE_MESSAGES: [RowNotice, string][] = [
 export const ROW_NOTICE_MESSAGES: Partial<Record<RowNotice, string>> = {
   assumedYear: 'No year, so the latest is used',
   futureDate: 'The frozen date is in the future',
-  unknownCompartment: 'Only the owner can add its compartment',
+  unknownCompartment: 'No compartment, since only the owner can add one',
 };
 
-export const LIMIT_MESSAGES: Record<ExceededLimit, string> = {
-  itemCount: `A household can keep ${LIMITS.itemCount.toLocaleString('en')} items, and this list would pass that. Import fewer rows.`,
-  foodTypeCount: `A household can have ${LIMITS.foodTypeCount.toLocaleString('en')} foods, and this list would pass that. Check the Name column, or import fewer rows.`,
-  freezerCount: `A household can have ${LIMITS.freezerCount} freezers, and this list would pass that. Check the Freezer column, or pick existing freezers.`,
-  compartmentCount: `A freezer can have ${LIMITS.compartmentCount} compartments, and this list would pass that. Check the Compartment column.`,
-};
+export function getLimitMessage(limit: ExceededLimit, { formatNumber }: Formatter): string {
+  const maxCount = formatNumber(LIMITS[limit]);
+  switch (limit) {
+    case 'itemCount':
+      return `A household can keep ${maxCount} items, and this list would go over that. Import fewer rows.`;
+    case 'foodTypeCount':
+      return `A household can have ${maxCount} foods, and this list would go over that. Check the Name column, or import fewer rows.`;
+    case 'freezerCount':
+      return `A household can have ${maxCount} freezers, and this list would go over that. Check the Freezer column, or pick existing freezers.`;
+    case 'compartmentCount':
+      return `A freezer can have ${maxCount} compartments, and this list would go over that. Check the Compartment column.`;
+  }
+}
 
 export function truncateText(text: string, maxLength = MAX_QUOTE_LENGTH): string {
   return text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;
@@ -51,12 +59,15 @@ export function quoteText(text: string): string {
   return `“${truncateText(text)}”`;
 }
 
-export function getSourceProblemMessage(problem: SourceProblem): string {
+export function getSourceProblemMessage(
+  problem: SourceProblem,
+  { formatNumber }: Formatter,
+): string {
   switch (problem.code) {
     case 'tooLarge':
       return `A list can be at most ${LIMITS.importByteCount / BYTES_PER_MEGABYTE} MB. Split it into smaller ones.`;
     case 'tooManyRows':
-      return `A list can have at most ${LIMITS.importRowCount.toLocaleString('en')} rows. Remove some and try again.`;
+      return `A list can have at most ${formatNumber(LIMITS.importRowCount)} rows. Remove some and try again.`;
     case 'tooManyColumns':
       return `A list can have at most ${MAX_COLUMN_COUNT} columns. Put each food on a row of its own.`;
     case 'workbook':

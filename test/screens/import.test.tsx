@@ -110,9 +110,15 @@ test('lets a member pick an existing freezer for an unknown one', async () => {
   expect(await readImportedItems(householdId)).toMatchObject([{ freezer_id: 'cellar' }]);
 });
 
+test('marks a row that is past its best-before date', async () => {
+  await openFile('Name,Frozen\nSoup,2020-05-06');
+
+  expect(await screen.findByText('Past its best')).toBeOnTheScreen();
+});
+
 test('leaves a duplicate out until it is ticked', async () => {
   await openFile('2 packs minced beef', { records: { items: [buildItem()] } });
-  await screen.findByText('Duplicate · line 1');
+  await screen.findByText('Line 1 · already in the freezer');
 
   await userEvent.press(screen.getByRole('checkbox', { checked: false }));
 

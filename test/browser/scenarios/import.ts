@@ -51,6 +51,14 @@ const importScenarios: Scenario[] = [
     },
   },
   { name: 'preview', steps: (page) => previewFile(page, CLEAN_LIST) },
+  {
+    name: 'preview-failed',
+    steps: async (page) => {
+      await page.evaluate(`void (rimfrost.services.createId = null)`);
+      await chooseFile(page, CLEAN_LIST);
+      await page.getByText(/couldn’t be read/).waitFor();
+    },
+  },
   { name: 'problems', steps: (page) => previewFile(page, FAULTY_LIST) },
   { name: 'question', steps: (page) => previewFile(page, 'Name,Frozen\nSoup,03/04/2026') },
   {
