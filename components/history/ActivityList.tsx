@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BulkMoveRow } from '@/components/history/BulkMoveRow';
 import { EventRow } from '@/components/history/EventRow';
+import { MovedItemRow } from '@/components/history/MovedItemRow';
 import { SectionedList } from '@/components/household/SectionedList';
 import { closeRoute } from '@/components/ui/closeRoute';
 import { ScrollableEmptyState } from '@/components/ui/ScrollableEmptyState';
@@ -17,14 +18,19 @@ import type { ItemEvent } from '@/lib/domain/records/itemEvent';
 
 type ActivityRow =
   | { type: 'event'; key: string; event: ItemEvent }
+  | { type: 'movedItem'; key: string; event: ItemEvent }
   | { type: 'bulkMove'; key: string; events: EventGroup };
 
 function listRows(events: EventGroup, expandedKeys: readonly string[]): ActivityRow[] {
-  const eventRows = events.map((event): ActivityRow => ({ type: 'event', key: event.id, event }));
-  if (events.length === 1) return eventRows;
+  const [firstEvent] = events;
+  if (events.length === 1) return [{ type: 'event', key: firstEvent.id, event: firstEvent }];
 
-  const key = `bulkMove/${events[0].id}`;
-  return [{ type: 'bulkMove', key, events }, ...(expandedKeys.includes(key) ? eventRows : [])];
+  const key = `bulkMove/${firstEvent.id}`;
+  const listedEvents = expandedKeys.includes(key) ? events : [];
+  return [
+    { type: 'bulkMove', key, events },
+    ...listedEvents.map((event): ActivityRow => ({ type: 'movedItem', key: event.id, event })),
+  ];
 }
 
 export function ActivityList() {
@@ -45,6 +51,7 @@ export function ActivityList() {
 
   function renderRow(row: ActivityRow) {
     if (row.type === 'event') return <EventRow event={row.event} />;
+    if (row.type === 'movedItem') return <MovedItemRow event={row.event} />;
 
     const isExpanded = expandedKeys.includes(row.key);
     const otherKeys = expandedKeys.filter((key) => key !== row.key);

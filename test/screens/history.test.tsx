@@ -51,8 +51,6 @@ test('restores a removed item', async () => {
 });
 
 describe('a move of three items', () => {
-  const ITEM_SENTENCE = /anna moved 2 packs to Garage/;
-
   beforeEach(async () => {
     const items = ['first', 'second', 'third'].map((id) => buildItem({ id }));
     const freezers = [buildFreezer(), buildFreezer({ id: 'garage', name: 'Garage', sort: 1 })];
@@ -67,13 +65,13 @@ describe('a move of three items', () => {
 
   test('is one row', async () => {
     expect(await screen.findByText(/anna moved them to Garage/)).toBeOnTheScreen();
-    expect(screen.queryAllByText(ITEM_SENTENCE)).toHaveLength(0);
+    expect(screen.queryAllByText('Minced beef')).toHaveLength(0);
   });
 
   test('lists its items when pressed', async () => {
     await pressButton(/3 items/);
 
-    expect(await screen.findAllByText(ITEM_SENTENCE)).toHaveLength(3);
+    expect(await screen.findAllByText('Minced beef')).toHaveLength(3);
   });
 });
 

@@ -27,6 +27,10 @@ function getEventQuantity({ type, item, destination, quantity_delta }: ItemEvent
   return destination?.quantity ?? Math.abs(quantity_delta);
 }
 
+export function formatEventAmount(event: ItemEvent, formatter: Formatter): string {
+  return formatter.formatQuantity(getEventQuantity(event), event.item.unit);
+}
+
 function createSentence(
   { type, author_id, destination }: ItemEvent,
   amount: string,
@@ -43,8 +47,7 @@ function createSentence(
 
 /** Returns a sentence such as "Anna moved 2 packs to Chest, Top". */
 export function describeEvent(event: ItemEvent, context: EventContext): string {
-  const amount = context.formatter.formatQuantity(getEventQuantity(event), event.item.unit);
-  return createSentence(event, amount, context);
+  return createSentence(event, formatEventAmount(event, context.formatter), context);
 }
 
 /** Returns a sentence such as "Anna moved them to Chest, Top". */
