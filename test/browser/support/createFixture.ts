@@ -16,6 +16,7 @@ async function lengthenNames(householdId: string): Promise<void> {
   const foodTypes = await readRecords(householdId, 'foodTypes');
   const items = await readRecords(householdId, 'items');
   const mealPlans = await readRecords(householdId, 'mealPlans');
+  const itemEvents = await readRecords(householdId, 'itemEvents');
   const lengthenLocation = (location) => ({
     ...location,
     name: lengthenName(location.name, LIMITS.locationNameLength),
@@ -36,6 +37,10 @@ async function lengthenNames(householdId: string): Promise<void> {
     items: items.map((item) => ({
       ...item,
       label: item.label && lengthenName(item.label, LIMITS.labelLength),
+    })),
+    itemEvents: itemEvents.map((event) => ({
+      ...event,
+      food_name: lengthenName(event.food_name, LIMITS.foodNameLength),
     })),
     mealPlans: mealPlans.map((mealPlan) => ({
       ...mealPlan,

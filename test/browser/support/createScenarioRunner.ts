@@ -55,6 +55,7 @@ export function createScenarioRunner(browser: Browser, { themes, viewports }: Ca
     const screenshots: Screenshot[] = [];
     for (const viewport of viewports) {
       await page.setViewportSize(viewport);
+      await waitForStablePage(page);
       for (const colorScheme of themes) {
         await page.emulateMedia({ colorScheme });
         await waitForStablePage(page);

@@ -5,7 +5,7 @@ export function pressButton(page: Page, name: string | RegExp): Promise<void> {
 }
 
 export function waitForText(page: Page, text: string | RegExp): Promise<void> {
-  return page.getByText(text).first().waitFor();
+  return page.getByText(text).filter({ visible: true }).first().waitFor();
 }
 
 /** The paywall opens by itself when the app starts in read-only mode. */
