@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ArtworkTile } from '@/components/ui/ArtworkTile';
 import type { InterfaceArtworkId } from '@/constants/artwork';
 import { SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
 
 interface FormIntroProps {
   artworkId: InterfaceArtworkId;
@@ -13,6 +14,8 @@ interface FormIntroProps {
 }
 
 export function FormIntro({ artworkId, title, children }: FormIntroProps) {
+  const styles = useStyles();
+
   return (
     <View style={styles.intro}>
       <ArtworkTile artworkId={artworkId} size={88} style={styles.picture} />
@@ -26,8 +29,8 @@ export function FormIntro({ artworkId, title, children }: FormIntroProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   intro: { alignItems: 'center', gap: SPACING.xs, paddingBottom: SPACING.md },
-  picture: { marginBottom: SPACING.md },
+  picture: { marginBottom: SPACING.md, backgroundColor: colors.surface },
   message: { maxWidth: 340 },
-});
+}));

@@ -40,7 +40,7 @@ export function WelcomeHero() {
         Rimfrost
       </AppText>
       <AppText tone="secondary" align="center">
-        Know what’s in the freezer. Waste less of it.
+        Know what’s in the freezer. Waste&nbsp;less&nbsp;of&nbsp;it.
       </AppText>
     </View>
   );

@@ -1,5 +1,5 @@
 import { useResetFoods } from '@/components/foods/hooks/useResetFoods';
-import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecords } from '@/hooks/useHousehold';
@@ -21,14 +21,16 @@ export function FoodsHeader() {
     <TabHeader
       title="Foods"
       subtitle={counts.filter(Boolean).join(' · ')}
+      isSubtitleWide
       actions={
-        <Button
-          variant="soft"
-          size="small"
-          label="Reset"
-          accessibilityLabel="Reset to defaults"
-          onPress={() => void resetFoods()}
-        />
+        changedCount > 0 && (
+          <Chip
+            label="Reset"
+            icon="refresh"
+            accessibilityLabel="Reset to defaults"
+            onPress={resetFoods}
+          />
+        )
       }
     />
   );

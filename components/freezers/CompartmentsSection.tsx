@@ -113,6 +113,11 @@ export function CompartmentsSection({ freezer }: { freezer: Freezer }) {
           ))}
         </RowGroup>
       )}
+      {isOwner && compartments.length > 0 && (
+        <AppText variant="caption" tone="secondary" align="center">
+          Tap a compartment to rename or delete it.
+        </AppText>
+      )}
       {isOwner && (
         <Button variant="soft" icon="add" label="Add compartment" onPress={addCompartment} />
       )}

@@ -47,7 +47,7 @@ export function HouseholdBanner() {
       {isReadOnly && pathname !== '/paywall' && (
         <Banner
           {...bannerProps}
-          tone="primary"
+          isOnGradient
           icon="lock-closed-outline"
           message="Read-only"
           action={{ label: 'Subscribe to edit', onPress: () => router.navigate('/paywall') }}

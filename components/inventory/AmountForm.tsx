@@ -52,7 +52,9 @@ export function AmountForm({ entry, actionLabel, onSave, children }: AmountFormP
   const leaveWithoutAsking = useDiscardGuard(formState.isDirty);
 
   const quantity = parseDecimal(field.value) ?? 0;
-  const remainingQuantity = Math.max(subtractQuantities(item.quantity, quantity), 0);
+  const remainingQuantity = subtractQuantities(item.quantity, quantity);
+  const remainingText =
+    remainingQuantity >= 0 ? ` · ${formatQuantity(remainingQuantity, item.unit)} will stay` : '';
 
   async function saveAmount({ amount }: { amount: number }) {
     const isSaved = await onSave(amount);
@@ -70,10 +72,7 @@ export function AmountForm({ entry, actionLabel, onSave, children }: AmountFormP
       }
     >
       <Card>
-        <FoodSummary
-          food={{ ...foodType, name }}
-          subtitle={`${stockText} now · ${formatQuantity(remainingQuantity, item.unit)} will stay`}
-        />
+        <FoodSummary food={{ ...foodType, name }} subtitle={`${stockText} now${remainingText}`} />
         <View>
           <AppText variant="label" tone="secondary" align="center">
             {`Amount in ${getUnitLabel(item.unit, 0)}`}

@@ -25,13 +25,6 @@ export function AmountCard({ form, isNewFood }: { form: ItemForm; isNewFood: boo
   return (
     <Card>
       <ChosenFood food={food} />
-      {isNewFood && (
-        <StorageMonthsField
-          value={storageMonths}
-          onChange={changeStorageMonths}
-          error={errors.storageMonths?.message}
-        />
-      )}
       <AmountStepper
         label="Quantity"
         value={quantity}
@@ -41,6 +34,13 @@ export function AmountCard({ form, isNewFood }: { form: ItemForm; isNewFood: boo
       />
       <UnitSelector value={unit} onChange={changeUnit} />
       <FieldError message={errors.unit?.message} />
+      {isNewFood && (
+        <StorageMonthsField
+          value={storageMonths}
+          onChange={changeStorageMonths}
+          error={errors.storageMonths?.message}
+        />
+      )}
     </Card>
   );
 }

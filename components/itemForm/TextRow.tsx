@@ -9,14 +9,14 @@ const TEXT_ROWS = {
     icon: 'bookmark-outline',
     title: 'Label',
     prompt: 'Add a label',
-    placeholder: 'Grandma’s, box 12',
+    placeholder: 'For example, Grandma’s',
     hint: 'Shown in the list in place of the food’s name.',
   },
   note: {
     icon: 'create-outline',
     title: 'Note',
     prompt: 'Add a note',
-    placeholder: 'Extra mild, for the children',
+    placeholder: 'For example, extra mild',
     hint: undefined,
   },
 } as const;

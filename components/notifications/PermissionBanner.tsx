@@ -14,7 +14,7 @@ export function PermissionBanner() {
       <Banner
         tone="expiring"
         icon="notifications-off-outline"
-        message="Notifications are turned off."
+        message="Notifications are turned off on this phone."
         action={{ label: 'Open settings', onPress: () => runRequestWithToast(openSettings) }}
       />
     );

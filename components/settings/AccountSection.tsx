@@ -28,10 +28,17 @@ export function AccountSection() {
 
   async function leaveHousehold() {
     const state = store.getState();
+    const hasOtherMembers = state.members.length > 1;
     const isConfirmed = await askConfirmation({
       title: `Leave ${state.household.name}?`,
-      message: [describeDeparture(state), describeUnsyncedEdits()].filter(Boolean).join(' '),
-      confirmLabel: state.members.length > 1 ? 'Leave' : 'Leave and delete',
+      message: [
+        hasOtherMembers && 'You will need an invite code to see its freezers again.',
+        describeDeparture(state),
+        describeUnsyncedEdits(),
+      ]
+        .filter(Boolean)
+        .join(' '),
+      confirmLabel: hasOtherMembers ? 'Leave' : 'Leave and delete',
       isDestructive: true,
     });
     if (isConfirmed) await runRequestWithToast(session.leaveHousehold);
@@ -47,7 +54,7 @@ export function AccountSection() {
           onPress={() => signOut(describeUnsyncedEdits())}
         />
         <ListRow
-          icon="exit-outline"
+          icon="person-remove-outline"
           title="Leave household"
           isDestructive
           onPress={leaveHousehold}

@@ -42,7 +42,7 @@ export function ShoppingRow({ level }: { level: StockLevel }) {
       accessory={<CheckMark isChecked={false} />}
       onPress={openAddItem}
     >
-      <AppText variant="heading" tone="primary">
+      <AppText variant="labelStrong" tone="primary">
         Buy {amount}
       </AppText>
     </ListRow>

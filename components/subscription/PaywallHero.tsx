@@ -18,7 +18,7 @@ export function PaywallHero() {
   const { height } = useWindowDimensions();
   const message =
     entitlement.status === 'trial'
-      ? `Your trial has ${formatCount(entitlement.daysLeft, 'day')} left. After that, making changes needs a subscription.`
+      ? `Your trial has ${formatCount(entitlement.daysLeft, 'day')} left. After that, making changes needs a subscription. If you subscribe now, you pay from today.`
       : `Your ${hasEverSubscribed ? 'subscription' : 'trial'} has ended. You can still read everything. Subscribe to make changes.`;
 
   return (

@@ -5,7 +5,7 @@ import { beef, renderMeals, tacos } from '@/test/screens/support/renderMeals';
 import { buildItem, buildMealLine } from '@/test/support/builders';
 import { fillField, pressButton } from '@/test/support/interactions';
 
-test('lists items by best-before date, with what is still free', async () => {
+test('lists items by best-before date, with what is still available', async () => {
   const peas = buildItem({
     id: 'peas',
     food_type_id: 'green-peas',
@@ -19,7 +19,7 @@ test('lists items by best-before date, with what is still free', async () => {
   const [peasRow, beefRow] = await screen.findAllByRole('checkbox');
   expect(peasRow).toHaveAccessibleName(/^Green peas, All planned, 5 days left/);
   expect(peasRow).toBeDisabled();
-  expect(beefRow).toHaveAccessibleName(/^Minced beef, 1 of 2 packs free/);
+  expect(beefRow).toHaveAccessibleName(/^Minced beef, 1 of 2 packs available/);
 });
 
 test('adds the item to use first with one tap', async () => {
@@ -57,11 +57,11 @@ test('refuses an amount that another device has planned meanwhile', async () => 
   const { householdId } = await renderMeals('/meals/new?itemId=beef', { mealPlans: [] });
   await fillField('Amount of Minced beef', '2');
   await writeRecords(householdId, { mealPlans: [tacos] });
-  await screen.findByText(/1 of 2 packs free/);
+  await screen.findByText(/1 of 2 packs available/);
 
   await pressButton('Save');
 
-  expect(await screen.findByText('Only 1 pack free to plan.')).toBeOnTheScreen();
+  expect(await screen.findByText('Only 1 pack available.')).toBeOnTheScreen();
 });
 
 test('edits a meal that reserves the whole item', async () => {
@@ -73,7 +73,7 @@ test('edits a meal that reserves the whole item', async () => {
   await pressButton('Decrease Hours to thaw');
   await pressButton('Save');
 
-  await screen.findByText('Take out at 18:00 · Chest, Top');
+  await screen.findByText('Take out today at 18:00 · Chest, Top');
   await screen.findByText('Lunch tomorrow');
   expect(await readSynchronizedRecords('mealPlans')).toMatchObject([
     { slot: 'lunch', lead_hours: 18, lines: [{ quantity: 2 }] },
@@ -82,7 +82,7 @@ test('edits a meal that reserves the whole item', async () => {
 
 test('warns "Take out now" when the reminder time has passed', async () => {
   await renderMeals('/meals/new?itemId=beef&date=2027-01-05');
-  await screen.findByText('Take out now. It was due yesterday at 18:00.');
+  await screen.findByText('Take out now. The meal is sooner than that.');
 
   await pressButton('Save');
 

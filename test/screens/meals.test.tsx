@@ -51,7 +51,7 @@ describe('the week', () => {
 
   test('shares "Taken out" as thawing, without deducting', async () => {
     const { readSynchronizedRecords } = await renderMeals('/plan');
-    await screen.findByText('Take out at 18:00 · Chest, Top');
+    await screen.findByText('Take out today at 18:00 · Chest, Top');
 
     await pressButton('Taken out: Tacos');
 
@@ -110,7 +110,7 @@ describe('a meal', () => {
 
     await pressButton('Plan again');
 
-    await screen.findByText('Some of its food is no longer free');
+    await screen.findByText('Some of its food is no longer available');
     await pressButton('Plan a new meal');
     expect(screen).toHavePathname('/meals/new');
   });

@@ -16,7 +16,7 @@ export function useDeleteFood(): (foodType: FoodType) => Promise<boolean> {
   return async function deleteFood(foodType) {
     const usage = describeFoodUsage(foodType.id, store.getState().data, formatter);
     if (usage !== null) {
-      const title = `${foodType.name} can’t be deleted yet`;
+      const title = 'This food can’t be deleted yet';
       await askConfirmation({ title, message: usage, confirmLabel: 'OK', cancelLabel: null });
       return false;
     }

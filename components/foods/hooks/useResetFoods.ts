@@ -2,7 +2,6 @@ import { describeRedatedItems } from '@/components/foods/foodMessages';
 import { useRunCommands } from '@/components/household/hooks/useRunCommands';
 import { useWriteGuard } from '@/components/household/hooks/useWriteGuard';
 import { useConfirm } from '@/components/ui/hooks/useConfirm';
-import { useToast } from '@/components/ui/hooks/useToast';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHouseholdClient } from '@/hooks/useHousehold';
 import { countRedatedItems } from '@/lib/domain/foods/countRedatedItems';
@@ -17,17 +16,11 @@ export function useResetFoods(): () => Promise<void> {
   const checkWriteAccess = useWriteGuard();
   const runCommands = useRunCommands();
   const askConfirmation = useConfirm();
-  const showToast = useToast();
 
   return async function resetFoods() {
     if (!checkWriteAccess()) return;
     const { data } = store.getState();
     const changedFoodTypes = [...data.foodTypes.values()].filter(differsFromDefaults);
-    if (changedFoodTypes.length === 0) {
-      showToast({ message: 'All foods already have their default values.' });
-      return;
-    }
-
     const defaultMonths = new Map(
       changedFoodTypes.map((foodType) => [foodType.id, getFoodDefaults(foodType).storage_months]),
     );
@@ -35,7 +28,7 @@ export function useResetFoods(): () => Promise<void> {
     const dateNotice = describeRedatedItems(countRedatedItems(data, defaultMonths), formatter);
     const isConfirmed = await askConfirmation({
       title: 'Reset to defaults?',
-      message: `This undoes your changes to ${foodCountText}. ${dateNotice} Foods that you added are kept.`,
+      message: `This undoes your changes to ${foodCountText}. Foods that you added are kept. ${dateNotice}`,
       confirmLabel: 'Reset',
       isDestructive: true,
     });

@@ -26,7 +26,7 @@ export function useSubmitOnce<Values extends FieldValues, Output>(
         }
       },
       // The field with the error may be scrolled out of view.
-      () => showToast({ message: 'Not saved yet. Check the marked field.' }),
+      () => showToast({ message: 'Not saved yet. Check what is marked in red.' }),
     )();
   };
 }

@@ -42,7 +42,8 @@ export function useItemQuestions() {
       const lines = mealPlans
         .slice(0, MAX_LISTED_MEAL_COUNT)
         .map(
-          (mealPlan) => `${formatMealTime(mealPlan, today, formatter)}: ${getMealTitle(mealPlan)}`,
+          (mealPlan) =>
+            `• ${formatMealTime(mealPlan, today, formatter)}: ${getMealTitle(mealPlan)}`,
         );
       const omittedCount = mealPlans.length - lines.length;
       if (omittedCount > 0) lines.push(`and ${formatter.formatCount(omittedCount, 'more meal')}`);
@@ -95,8 +96,9 @@ export function useItemQuestions() {
         const mealPlans = listAffectedMeals(listMealPlans(), removals);
         if (mealPlans.length === 0) return true;
 
+        const subject = removals.length === 1 ? 'this' : 'some of these';
         return askConfirmation({
-          title: mealPlans.length === 1 ? 'A planned meal needs this' : 'Planned meals need this',
+          title: `${mealPlans.length === 1 ? 'A planned meal needs' : 'Planned meals need'} ${subject}`,
           message: `${formatMealList(mealPlans)}\n\nWhat is no longer in the freezer will be removed from the plan.`,
           confirmLabel: `${actionLabel} anyway`,
           isDestructive: true,

@@ -57,9 +57,9 @@ function TakeOutBanner({ takeOutTime }: { takeOutTime: Date }) {
   return (
     <Banner
       size="compact"
-      tone={isPast ? 'expired' : 'primary'}
+      tone={isPast ? 'expiring' : 'primary'}
       icon={isPast ? 'alarm' : 'alarm-outline'}
-      message={isPast ? `Take out now. It was due ${timeText}.` : `Take out ${timeText}`}
+      message={isPast ? 'Take out now. The meal is sooner than that.' : `Take out ${timeText}`}
     />
   );
 }

@@ -33,7 +33,7 @@ export function useMealActions() {
         if (!STOCK_REJECTIONS.includes(rejection)) return showToast({ message });
         // A cancelled meal cannot be edited.
         showToast({
-          message: 'Some of its food is no longer free',
+          message: 'Some of its food is no longer available',
           action: { label: 'Plan a new meal', onPress: () => openForm('/meals/new') },
         });
       },

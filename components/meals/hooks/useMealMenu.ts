@@ -35,7 +35,7 @@ export function useMealMenu(mealPlan: MealPlan): () => Promise<void> {
       return runAction(mealPlan, null);
     }
     const reason = await chooseOption({
-      title: 'What happened to the food that was taken out?',
+      title: 'What happened to the thawed food?',
       options: THAWED_FOOD_OPTIONS,
     });
     if (reason === null) return false;

@@ -15,7 +15,8 @@ export function ReminderPermissionBanner() {
     <Banner
       icon="notifications-outline"
       size="compact"
-      message="Get a reminder when it’s time to thaw"
+      isOnGradient
+      message="Get a reminder to thaw"
       action={{
         label: 'Allow',
         accessibilityLabel: 'Allow notifications',

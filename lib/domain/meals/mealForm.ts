@@ -32,7 +32,7 @@ function createLineSchema(getFreeQuantity: GetFreeQuantity, formatter: Formatter
       if (freeQuantity === null) addError('This item is no longer in the freezer. Remove it.');
       else if (freeQuantity === 0) addError('All of this is planned for other meals.');
       else if (quantity > freeQuantity) {
-        addError(`Only ${formatter.formatQuantity(freeQuantity, unit)} free to plan.`);
+        addError(`Only ${formatter.formatQuantity(freeQuantity, unit)} available.`);
       }
     });
 }

@@ -45,9 +45,8 @@ export function formatMealStage(
     case 'nothingToThaw':
       return 'Nothing to thaw';
     case 'takeOutLater':
-      return `Take out ${formatDayAndTime(getTakeOutTime(mealPlan), today, formatter)}`;
     case 'takeOutToday':
-      return `Take out at ${formatter.formatDate(getTakeOutTime(mealPlan), 'time')}`;
+      return `Take out ${formatDayAndTime(getTakeOutTime(mealPlan), today, formatter)}`;
     case 'takeOutNow':
       return 'Take out now';
     case 'thawing': {

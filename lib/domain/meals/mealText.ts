@@ -75,10 +75,10 @@ export function formatLineLocations(
   return appendOmittedCount(firstLocation, locations.size - 1);
 }
 
-/** Returns "2 packs free", "1 of 2 packs free" or "All planned". */
+/** Returns "2 packs available", "1 of 2 packs available" or "All planned". */
 export function formatFreeQuantity(item: Item, freeQuantity: number, formatter: Formatter): string {
   if (freeQuantity === 0) return 'All planned';
-  const stockText = `${formatter.formatQuantity(item.quantity, item.unit)} free`;
+  const stockText = `${formatter.formatQuantity(item.quantity, item.unit)} available`;
   return freeQuantity < item.quantity
     ? `${formatter.formatNumber(freeQuantity)} of ${stockText}`
     : stockText;

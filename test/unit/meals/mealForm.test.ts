@@ -28,7 +28,7 @@ test('starts with a lead time of 24 hours', () => {
 });
 
 test.each([
-  [{ quantity: '2.001' }, 'Only 2 packs free to plan.'],
+  [{ quantity: '2.001' }, 'Only 2 packs available.'],
   [{ freeQuantity: 0 }, 'All of this is planned for other meals.'],
   [{ freeQuantity: null }, 'This item is no longer in the freezer. Remove it.'],
   [{ quantity: '0' }, 'The amount must be more than 0.'],

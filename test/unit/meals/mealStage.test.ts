@@ -9,7 +9,7 @@ const taken_out_at = Date.parse('2027-01-10T18:05');
 test.each([
   ['2027-01-09T12:00', {}, 'Take out tomorrow at 18:00'],
   ['2027-01-07T12:00', {}, 'Take out Sunday 10 Jan at 18:00'],
-  ['2027-01-10T17:59', {}, 'Take out at 18:00'],
+  ['2027-01-10T17:59', {}, 'Take out today at 18:00'],
   ['2027-01-10T18:00', {}, 'Take out now'],
   ['2027-01-10T20:00', { taken_out_at }, 'Thawing since 18:05'],
   ['2027-01-11T08:00', { taken_out_at }, 'Thawing since yesterday'],
