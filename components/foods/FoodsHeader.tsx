@@ -21,7 +21,6 @@ export function FoodsHeader() {
     <TabHeader
       title="Foods"
       subtitle={counts.filter(Boolean).join(' · ')}
-      isSubtitleWide
       actions={
         changedCount > 0 && (
           <Chip

@@ -87,9 +87,7 @@ export const PreviewItemRow = memo(function PreviewItemRow({
       ))}
       {(isDuplicate || isExpired || isNewFood) && (
         <View style={styles.badges}>
-          {isDuplicate && (
-            <Badge tone="expiring" label={`Line ${row.lineNumber} · already in the freezer`} />
-          )}
+          {isDuplicate && <Badge tone="expiring" label="Already in the freezer" />}
           {isExpired && <Badge tone="expired" label="Past its best" />}
           {isNewFood && (
             <Badge

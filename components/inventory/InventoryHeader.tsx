@@ -16,5 +16,5 @@ const ACTIONS = (
 );
 
 export function InventoryHeader(props: { title: string; subtitle?: ReactNode }) {
-  return <TabHeader {...props} isSubtitleWide actions={ACTIONS} />;
+  return <TabHeader {...props} actions={ACTIONS} />;
 }

@@ -21,7 +21,6 @@ export function SelectionHeader({ selection, visibleEntries }: SelectionHeaderPr
   return (
     <TabHeader
       title="Select"
-      isSubtitleWide
       subtitle={`${formatCount(selectedCount, 'item')} selected${hiddenText}`}
       actions={
         <>

@@ -27,7 +27,7 @@ type MealStageBannerProps = Pick<ComponentProps<typeof Banner>, 'action' | 'size
 export function MealStageBanner({ mealPlan, ...bannerProps }: MealStageBannerProps) {
   const { stage, stageText } = useMealStage(mealPlan);
   const locations = useHousehold((state) => formatLineLocations(mealPlan.lines, state.data));
-  const message = isTakeOutStage(stage) && locations ? `${stageText} · ${locations}` : stageText;
+  const message = isTakeOutStage(stage) && locations ? `${stageText}\n${locations}` : stageText;
 
   return <Banner {...STAGE_APPEARANCES[stage]} {...bannerProps} message={message} />;
 }

@@ -2,42 +2,30 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { useIsCompactLayout } from '@/components/ui/hooks/useIsCompactLayout';
 import { MAX_FONT_SCALES, SIZES, SPACING } from '@/constants/theme';
 
-type TabHeaderProps = {
-  title: string;
-  subtitle?: ReactNode;
-  /** Lets the subtitle run under the actions, as it does in a compact layout. */
-  isSubtitleWide?: boolean;
-  actions?: ReactNode;
-};
+type TabHeaderProps = { title: string; subtitle?: ReactNode; actions?: ReactNode };
 
-export function TabHeader({ title, subtitle, isSubtitleWide = false, actions }: TabHeaderProps) {
-  const isStacked = useIsCompactLayout() || isSubtitleWide;
-  const subtitleText = subtitle ? (
-    <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALES.title}>
-      {subtitle}
-    </AppText>
-  ) : null;
-
+export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
   return (
     <View style={styles.header}>
       <View style={styles.row}>
-        <View style={styles.titles}>
-          <AppText
-            role="heading"
-            variant="largeTitle"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALES.header}
-          >
-            {title}
-          </AppText>
-          {!isStacked && subtitleText}
-        </View>
+        <AppText
+          role="heading"
+          variant="largeTitle"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.header}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
         {actions}
       </View>
-      {isStacked && subtitleText}
+      {subtitle ? (
+        <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALES.title}>
+          {subtitle}
+        </AppText>
+      ) : null}
     </View>
   );
 }
@@ -55,5 +43,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
   },
-  titles: { flex: 1 },
+  title: { flex: 1 },
 });

@@ -118,7 +118,7 @@ test('marks a row that is past its best-before date', async () => {
 
 test('leaves a duplicate out until it is ticked', async () => {
   await openFile('2 packs minced beef', { records: { items: [buildItem()] } });
-  await screen.findByText('Line 1 · already in the freezer');
+  await screen.findByText('Already in the freezer');
 
   await userEvent.press(screen.getByRole('checkbox', { checked: false }));
 

@@ -73,7 +73,7 @@ test('edits a meal that reserves the whole item', async () => {
   await pressButton('Decrease Hours to thaw');
   await pressButton('Save');
 
-  await screen.findByText('Take out today at 18:00 · Chest, Top');
+  await screen.findByText('Take out today at 18:00\nChest, Top');
   await screen.findByText('Lunch tomorrow');
   expect(await readSynchronizedRecords('mealPlans')).toMatchObject([
     { slot: 'lunch', lead_hours: 18, lines: [{ quantity: 2 }] },

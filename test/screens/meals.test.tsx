@@ -51,7 +51,7 @@ describe('the week', () => {
 
   test('shares "Taken out" as thawing, without deducting', async () => {
     const { readSynchronizedRecords } = await renderMeals('/plan');
-    await screen.findByText('Take out today at 18:00 · Chest, Top');
+    await screen.findByText('Take out today at 18:00\nChest, Top');
 
     await pressButton('Taken out: Tacos');
 

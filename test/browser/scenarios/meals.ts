@@ -36,7 +36,7 @@ export const scenarios: Scenario[] = [
     async steps(page) {
       await page.getByRole('textbox', { name: /^Amount of/ }).fill('99');
       await pressButton(page, 'Save');
-      await page.getByText(/free to plan/).waitFor();
+      await page.getByText(/^Only .* available/).waitFor();
     },
   },
   { name: 'form calendar', path: '/meals/new', steps: (page) => pressButton(page, /Day/) },
