@@ -6,12 +6,11 @@ import { useFormatter } from '@/hooks/useFormatter';
 import type { Item } from '@/lib/domain/records/item';
 import { calculateItemValue } from '@/lib/domain/value';
 import { calculateFormAmounts } from '@/lib/itemForm/calculateFormAmounts';
-import { withTotalPrice } from '@/lib/itemForm/priceInput';
+import { createFixedTotalInput } from '@/lib/itemForm/priceInput';
 
 /** Shows what a change of unit does to the value, which differs only after a typed price. */
 export function ValueChangeBanner({ form, item }: { form: ItemForm; item: Item }) {
-  const formatter = useFormatter();
-  const { formatMoney } = formatter;
+  const { formatMoney } = useFormatter();
   const [quantity, unit, price] = useWatch({
     control: form.control,
     name: ['quantity', 'unit', 'price'],
@@ -26,7 +25,7 @@ export function ValueChangeBanner({ form, item }: { form: ItemForm; item: Item }
   }
 
   function setTotalPrice(total: number) {
-    form.setValue('price', withTotalPrice(price, total, formatter), { shouldDirty: true });
+    form.setValue('price', createFixedTotalInput(total), { shouldDirty: true });
   }
 
   return (

@@ -5,7 +5,7 @@ import { storageMonthsInputSchema } from '@/lib/domain/foods/foodFormSchema';
 import { createDecimalInputSchema } from '@/lib/domain/parseDecimal';
 import { dateSchema, quantitySchema, type Unit, unitSchema } from '@/lib/domain/records/fields';
 import { itemFieldsSchema, itemLocationSchema, unitPriceSchema } from '@/lib/domain/records/item';
-import { calculateUnitPrice, type PriceInput } from '@/lib/itemForm/priceInput';
+import { calculateUnitPrice, type PriceBasis, type PriceInput } from '@/lib/itemForm/priceInput';
 import type { FoodReference, NewItem } from '@/lib/mutations/commands';
 
 interface ItemFormConstraints {
@@ -44,8 +44,7 @@ function createInputSchema({ latestFrozenOn, lockedUnit }: ItemFormConstraints) 
     ),
     bestBeforeOverride: itemFieldsSchema.shape.best_before_override,
     price: z.custom<PriceInput>(),
-    /** The amount that the form opened with, which `price.initialUnitPrice` belongs to. */
-    initialAmount: z.custom<{ quantity: number; unit: Unit }>(),
+    priceBasis: z.custom<PriceBasis>(),
     label: createOptionalTextSchema(itemFieldsSchema.shape.label),
     note: createOptionalTextSchema(itemFieldsSchema.shape.note),
   });

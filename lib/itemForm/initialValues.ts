@@ -11,6 +11,7 @@ import { idSchema, unitSchema } from '@/lib/domain/records/fields';
 import { DEFAULT_STORAGE_MONTHS, foodNameSchema } from '@/lib/domain/records/foodType';
 import type { HouseholdData } from '@/lib/domain/records/householdData';
 import { itemFieldsSchema, type ItemLocation, unitPriceSchema } from '@/lib/domain/records/item';
+import { calculateItemValue } from '@/lib/domain/value';
 import { type ItemFormValues, quantityInputSchema } from '@/lib/itemForm/createItemFormSchema';
 import { getInitialUnit } from '@/lib/itemForm/getInitialUnit';
 import { createPriceInput } from '@/lib/itemForm/priceInput';
@@ -68,13 +69,12 @@ export function createNewItemValues(routeParams: object, context: NewItemContext
   const prefill = prefillSchema.parse(routeParams);
   const food = resolveFood(prefill, context);
   const unit = prefill.unit ?? (food ? getInitialUnit(food, context.data.stockRules) : 'pcs');
-  const quantity = prefill.quantity ?? getDefaultQuantity(unit);
 
   return {
     food,
     foodQuery: '',
     storageMonths: String(food?.storage_months ?? DEFAULT_STORAGE_MONTHS),
-    quantity: context.formatter.formatDecimalInput(quantity),
+    quantity: context.formatter.formatDecimalInput(prefill.quantity ?? getDefaultQuantity(unit)),
     unit,
     isQuantityDefault: prefill.quantity === null,
     isUnitDefault: prefill.unit === null,
@@ -82,7 +82,7 @@ export function createNewItemValues(routeParams: object, context: NewItemContext
     frozenOn: context.frozenOn,
     bestBeforeOverride: null,
     price: createPriceInput(unit, prefill.unitPrice),
-    initialAmount: { quantity, unit },
+    priceBasis: { unit, unitPrice: prefill.unitPrice, storedValue: null },
     label: prefill.label ?? '',
     note: '',
   };
@@ -104,7 +104,11 @@ export function createEditItemValues(
     frozenOn: item.frozen_on,
     bestBeforeOverride: item.best_before_override,
     price: createPriceInput(item.unit, item.unit_price),
-    initialAmount: { quantity: item.quantity, unit: item.unit },
+    priceBasis: {
+      unit: item.unit,
+      unitPrice: item.unit_price,
+      storedValue: calculateItemValue(item),
+    },
     label: item.label ?? '',
     note: item.note ?? '',
   };

@@ -57,6 +57,25 @@ test('shows and stores a total price for 750 g', async () => {
   expect(listItems(device)[0].unit_price).toBe(49.9 / 750);
 });
 
+test.each([
+  ['g', 0.1],
+  ['pack', null],
+])(
+  'changes a suggested price of 100 per kg, for the unit %s, to %s',
+  async (unit, expectedPrice) => {
+    const { device } = await renderHouseholdApp({
+      initialUrl: `${BEEF_URL}&unit=kg&quantity=2&unitPrice=100`,
+    });
+    await screen.findByText('Where');
+
+    await pressRadio(unit);
+    await fillField('Quantity', '500');
+    await saveForm();
+
+    expect(listItems(device)).toMatchObject([{ unit, unit_price: expectedPrice }]);
+  },
+);
+
 test('shows the errors of a missing food and the quantity 1,5,2', async () => {
   const { device } = await renderHouseholdApp({ initialUrl: '/items/new' });
 

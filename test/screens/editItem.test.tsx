@@ -66,14 +66,36 @@ describe('a change of unit', () => {
     expect(listItems(device)[0]).toMatchObject({ quantity: 3, unit: 'kg', unit_price: 100 });
   });
 
-  test('shows the value of a typed price, and can restore the previous one', async () => {
+  test('keeps the value after a switch to the unit price', async () => {
     const { device } = await openEditForm(records);
-    await pressButton(/Price/);
-    await fillField('Price', '90');
-
     await pressRadio('g');
     await fillField('Quantity', '2000');
-    await screen.findByText(/the value becomes 180\s000\skr/);
+
+    await pressButton(/Price/);
+    await pressRadio('Per g');
+    await saveForm();
+
+    expect(listItems(device)[0]).toMatchObject({ quantity: 2000, unit: 'g', unit_price: 0.1 });
+  });
+
+  async function changeUnitAfterTypingPrice() {
+    const app = await openEditForm(records);
+    await pressButton(/Price/);
+    await fillField('Price', '90');
+    await pressRadio('g');
+    await fillField('Quantity', '2000');
+    return app;
+  }
+
+  test('shows the value that a typed price gives', async () => {
+    await changeUnitAfterTypingPrice();
+
+    expect(await screen.findByText(/the value becomes 180\s000\skr/)).toBeOnTheScreen();
+  });
+
+  test('can restore the previous value over a typed price', async () => {
+    const { device } = await changeUnitAfterTypingPrice();
+
     await pressButton(/^Keep 200/);
     await saveForm();
 

@@ -4,7 +4,7 @@ import { useHouseholdClient } from '@/hooks/useHousehold';
 import { getDefaultQuantity } from '@/lib/domain/quantity';
 import type { Unit } from '@/lib/domain/records/fields';
 import { getInitialUnit } from '@/lib/itemForm/getInitialUnit';
-import { convertInitialPrice } from '@/lib/itemForm/priceInput';
+import { convertPrice } from '@/lib/itemForm/priceInput';
 import type { FoodReference } from '@/lib/mutations/commands';
 
 const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
@@ -12,17 +12,18 @@ const CHANGE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 /** The changes that also affect other fields. */
 export function useFieldChanges({ getValues, setValue, getFieldState }: ItemForm) {
   const { store } = useHouseholdClient();
-  const formatter = useFormatter();
+  const { formatDecimalInput } = useFormatter();
 
   function applyUnit(unit: Unit) {
-    const { isQuantityDefault, price, initialAmount } = getValues();
+    const { isQuantityDefault, price, priceBasis } = getValues();
     setValue('unit', unit, CHANGE_OPTIONS);
     if (isQuantityDefault) {
-      setValue('quantity', formatter.formatDecimalInput(getDefaultQuantity(unit)), CHANGE_OPTIONS);
+      setValue('quantity', formatDecimalInput(getDefaultQuantity(unit)), CHANGE_OPTIONS);
     }
-    if (!getFieldState('price').isTouched) {
-      const nextPrice = convertInitialPrice(price.initialUnitPrice, initialAmount, unit, formatter);
-      setValue('price', nextPrice, { shouldDirty: true });
+    if (price.text === null) {
+      const nextPrice = convertPrice(priceBasis, unit);
+      const { mode } = getFieldState('price').isTouched ? price : nextPrice;
+      setValue('price', { ...nextPrice, mode }, { shouldDirty: true });
     }
   }
 

@@ -13,7 +13,7 @@ function parseForm(changes, { itemFields = {}, lockedUnit = null } = {}) {
   return schema.safeParse({ ...createEditItemValues(entry, formatter), ...changes });
 }
 
-const buildPrice = (mode, text) => ({ mode, text, initialUnitPrice: 10 });
+const buildPrice = (mode, text) => ({ mode, text, initialUnitPrice: 10, fixedTotal: null });
 const listErrorPaths = (result) => result.error.issues.map(({ path }) => path[0]);
 
 test('values 1,5 kg at 89,90 as 134.85', () => {
