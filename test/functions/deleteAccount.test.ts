@@ -89,6 +89,21 @@ test('removes a membership that begins during the deletion', async () => {
   expect(await listPathsThatMention(user)).toEqual([]);
 });
 
+test('deletes a household that is created just before the profile is deleted', async () => {
+  const user = await createUser();
+  const database = getFirestore();
+  const runTransaction = database.runTransaction.bind(database);
+  let householdId;
+  jest.spyOn(database, 'runTransaction').mockImplementationOnce(async (endMembership) => {
+    await runTransaction(endMembership);
+    ({ householdId } = await callFunction('createHousehold', user, { name: 'Home' }));
+  });
+
+  await callFunction('deleteAccount', user);
+
+  expect(await listHouseholdPaths({ id: householdId })).toEqual([]);
+});
+
 test('stops a createHousehold call that was authenticated before the deletion', async () => {
   const user = await createUser();
   jest.spyOn(getFirestore(), 'runTransaction').mockImplementationOnce(async (updateFunction) => {

@@ -8,7 +8,7 @@ import {
   INITIAL_VERSION,
 } from '@/functions/src/households/createInitialRecords';
 import { generateInviteCode } from '@/functions/src/households/inviteCodes';
-import { addMember, readProfile } from '@/functions/src/households/membership';
+import { addMember, readActiveProfile } from '@/functions/src/households/membership';
 import { requireConfirmedCaller } from '@/functions/src/requests/authentication';
 import { createCallableError } from '@/functions/src/requests/createCallableError';
 import { defineCallable } from '@/functions/src/requests/defineCallable';
@@ -43,14 +43,14 @@ export const createHousehold = defineCallable(
     };
 
     return getFirestore().runTransaction(async (transaction) => {
-      const profile = await readProfile(transaction, caller.id);
+      const profile = await readActiveProfile(transaction, caller.id);
       if (profile?.household_id) {
         if (profile.role !== 'owner') throw createCallableError('alreadyInHousehold');
         return { householdId: profile.household_id };
       }
 
       writeHousehold(transaction, household, caller.id);
-      await addMember(transaction, caller, profile, { household_id: household.id, role: 'owner' });
+      addMember(transaction, caller, profile, { household_id: household.id, role: 'owner' });
       return { householdId: household.id };
     });
   },

@@ -3,6 +3,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { getCollection, getReference } from '@/functions/src/database';
 import { endMembership } from '@/functions/src/households/endMembership';
+import { readProfile } from '@/functions/src/households/membership';
 import { isUserNotFoundError } from '@/functions/src/requests/authentication';
 import { createCallableError } from '@/functions/src/requests/createCallableError';
 import { defineCallable } from '@/functions/src/requests/defineCallable';
@@ -13,12 +14,15 @@ const MAX_SIGN_IN_AGE_SECONDS = 5 * 60;
 async function deleteUserData(userId: string): Promise<void> {
   await endMembership(userId);
   const purchases = await getCollection('purchases').where('buyer_id', '==', userId).get();
-  const batch = getFirestore().batch();
-  // The household keeps the subscription that was paid for.
-  for (const purchase of purchases.docs) batch.update(purchase.ref, { buyer_id: null });
-  batch.delete(getReference('users', userId));
-  batch.delete(getReference('rateLimits', userId));
-  await batch.commit();
+  await getFirestore().runTransaction(async (transaction) => {
+    // A membership that has just begun is ended by the next pass, which needs the profile.
+    if ((await readProfile(transaction, userId))?.household_id) return;
+
+    // The household keeps the subscription that was paid for.
+    for (const purchase of purchases.docs) transaction.update(purchase.ref, { buyer_id: null });
+    transaction.delete(getReference('users', userId));
+    transaction.delete(getReference('rateLimits', userId));
+  });
 }
 
 export const deleteAccount = defineCallable(

@@ -7,7 +7,7 @@ import {
   updateHousehold,
 } from '@/functions/src/households/householdLock';
 import { findHouseholdIdByInviteCode } from '@/functions/src/households/inviteCodes';
-import { addMember, readProfile } from '@/functions/src/households/membership';
+import { addMember, readActiveProfile } from '@/functions/src/households/membership';
 import { type Caller, requireConfirmedCaller } from '@/functions/src/requests/authentication';
 import { createCallableError } from '@/functions/src/requests/createCallableError';
 import { defineCallable } from '@/functions/src/requests/defineCallable';
@@ -20,7 +20,7 @@ async function joinWithCode(
   caller: Caller,
   code: string,
 ): Promise<string | null> {
-  const profile = await readProfile(transaction, caller.id);
+  const profile = await readActiveProfile(transaction, caller.id);
   const householdId = await findHouseholdIdByInviteCode(code);
   if (profile?.household_id) {
     if (profile.household_id !== householdId) throw createCallableError('alreadyInHousehold');
@@ -37,7 +37,7 @@ async function joinWithCode(
 
   const members = await listMembers(transaction, household.id);
   if (members.length >= LIMITS.memberCount) throw createCallableError('householdFull');
-  await addMember(transaction, caller, profile, { household_id: household.id, role: 'member' });
+  addMember(transaction, caller, profile, { household_id: household.id, role: 'member' });
   updateHousehold(transaction, household.id);
   return household.id;
 }

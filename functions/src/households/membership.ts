@@ -14,6 +14,13 @@ export async function readProfile(transaction: Transaction, userId: string) {
   return (await transaction.get(getReference('users', userId))).data();
 }
 
+/** Checks the account under the profile's lock, so that deleteAccount cannot miss a new member. */
+export async function readActiveProfile(transaction: Transaction, userId: string) {
+  const profile = await readProfile(transaction, userId);
+  if (!(await findActiveUser(userId))) throw createCallableError('signInRequired');
+  return profile;
+}
+
 export async function requireHouseholdId(userId: string): Promise<string> {
   const householdId = (await getReference('users', userId).get()).data()?.household_id;
   if (!householdId) throw createCallableError('notMember');
@@ -36,16 +43,13 @@ function getDefaultDisplayName(email: string): string {
   return email.slice(0, email.lastIndexOf('@')).slice(0, LIMITS.displayNameLength);
 }
 
-/** `profile` is the caller's stored profile, read in `transaction`. */
-export async function addMember(
+/** `profile` is the caller's stored profile, which exists after an earlier membership. */
+export function addMember(
   transaction: Transaction,
   caller: Caller,
   profile: UserProfile | undefined,
   membership: { household_id: string; role: NonNullable<UserProfile['role']> },
-): Promise<void> {
-  // The profile is locked by now, so deleteAccount either fails this check or sees this write.
-  if (!(await findActiveUser(caller.id))) throw createCallableError('signInRequired');
-
+): void {
   const now = Date.now();
   transaction.set(getReference('users', caller.id), {
     id: caller.id,
