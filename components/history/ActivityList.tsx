@@ -39,14 +39,22 @@ export function ActivityList() {
   const { formatRelativeDate } = useFormatter();
   const insets = useSafeAreaInsets();
   const [expandedKeys, setExpandedKeys] = useState<readonly string[]>([]);
-  const sections = useMemo(
+  const days = useMemo(
     () =>
       groupEventsByDay(events.values()).map((day) => ({
+        ...day,
+        groups: groupBulkMoves(day.events),
+      })),
+    [events],
+  );
+  const sections = useMemo(
+    () =>
+      days.map((day) => ({
         key: String(day.startsAt),
         getTitle: () => formatRelativeDate(getLocalDate(day.startsAt), today, 'long'),
-        rows: groupBulkMoves(day.events).flatMap((group) => listRows(group, expandedKeys)),
+        rows: day.groups.flatMap((group) => listRows(group, expandedKeys)),
       })),
-    [events, expandedKeys, today, formatRelativeDate],
+    [days, expandedKeys, today, formatRelativeDate],
   );
 
   function renderRow(row: ActivityRow) {

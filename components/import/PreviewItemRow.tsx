@@ -15,6 +15,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useTime';
+import { calculateDaysLeft, getExpiryStatus } from '@/lib/domain/expiry';
 import { calculateItemValue } from '@/lib/domain/value';
 import type { ItemRow } from '@/lib/transfer/preview/createImportPreview';
 
@@ -40,7 +41,7 @@ export const PreviewItemRow = memo(function PreviewItemRow({
   const value = calculateItemValue(fields);
   const isNewFood = food.foodType === null;
   const isDuplicate = row.status === 'duplicate';
-  const isExpired = row.bestBefore < today;
+  const isExpired = getExpiryStatus(calculateDaysLeft(row.bestBefore, today)) === 'expired';
 
   const frozenText = notices.includes('defaultDate')
     ? 'today'

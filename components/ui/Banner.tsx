@@ -11,7 +11,7 @@ import { AppText } from '@/components/ui/AppText';
 import type { LabeledAction } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { MAX_FONT_SCALES, RADII, SPACING, type Tone } from '@/constants/theme';
+import { RADII, SPACING, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 type BannerProps = {
@@ -27,6 +27,9 @@ type BannerProps = {
   style?: StyleProp<ViewStyle>;
 };
 
+/** From this text size on, an action beside the message would leave it one word on each line. */
+const STACKING_FONT_SCALE = 1.5;
+
 export function Banner({
   message,
   tone = 'primary',
@@ -39,8 +42,7 @@ export function Banner({
 }: BannerProps) {
   const { colors, tones } = useTheme();
   const backgroundColor = isOnGradient ? colors.surface : tones[tone].fill;
-  // Beside large text, the action would leave room for one word on each line.
-  const isStacked = useWindowDimensions().fontScale >= MAX_FONT_SCALES.title && size === 'regular';
+  const isStacked = useWindowDimensions().fontScale >= STACKING_FONT_SCALE && size === 'regular';
   const variants = TEXT_VARIANTS[size];
 
   return (

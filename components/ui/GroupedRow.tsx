@@ -17,9 +17,13 @@ export function GroupedRow({ isFirst, isLast, children }: GroupedRowProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { overflow: 'hidden', backgroundColor: colors.surface },
-  divider: { borderTopWidth: 1, borderTopColor: colors.border },
-  // The padding equals the divider, since FlashList overlooks a 1 pt change in a recycled row.
-  first: { paddingTop: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  // Every row has the border, since FlashList overlooks a 1 pt change in a recycled row.
+  row: { overflow: 'hidden', borderTopWidth: 1, backgroundColor: colors.surface },
+  divider: { borderTopColor: colors.border },
+  first: {
+    borderTopColor: colors.surface,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+  },
   last: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
 }));

@@ -41,7 +41,7 @@ export function Screen({
     <View
       style={[styles.screen, { paddingTop, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <SkyGradient />
+      <BackgroundGradient />
       <View style={styles.banner}>{banner}</View>
       {header}
       <View style={styles.body}>
@@ -56,7 +56,7 @@ export function Screen({
   );
 }
 
-const SkyGradient = memo(function SkyGradient() {
+const BackgroundGradient = memo(function BackgroundGradient() {
   const styles = useStyles();
   const { colors } = useTheme();
   return (

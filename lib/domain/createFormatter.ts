@@ -42,7 +42,7 @@ export function createFormatter(locale: string, currency: string) {
   const moneyFormats = new Map<number, Intl.NumberFormat>();
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 3 });
   // Each list row shows two dates, and is formatted again whenever it is recycled.
-  const shortDates = new Map<string, string>();
+  const shortDateCache = new Map<string, string>();
   const decimalSeparator = numberFormat.format(0.5).includes(',') ? ',' : '.';
 
   /** `date` is a calendar date or an instant. */
@@ -58,8 +58,8 @@ export function createFormatter(locale: string, currency: string) {
   function formatShortDate(date: string, today: string): string {
     const style = Math.abs(countDaysBetween(today, date)) < 335 ? 'dayMonth' : 'medium';
     const key = `${date}/${style}`;
-    const text = shortDates.get(key) ?? formatDate(date, style);
-    shortDates.set(key, text);
+    const text = shortDateCache.get(key) ?? formatDate(date, style);
+    shortDateCache.set(key, text);
     return text;
   }
 

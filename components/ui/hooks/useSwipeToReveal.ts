@@ -44,16 +44,17 @@ export function useSwipeToReveal({ width, isEnabled, resetKey }: SwipeOptions) {
     [offset],
   );
 
+  const closeRow = useCallback(() => animateToOffset(0), [animateToOffset]);
+
   useEffect(() => {
     if (!isRevealed) return;
-    const closeRow = () => animateToOffset(0);
     revealedRowClosers.forEach((closeOtherRow) => closeOtherRow());
     revealedRowClosers.add(closeRow);
     return () => {
       revealedRowClosers.delete(closeRow);
       offset.set(0);
     };
-  }, [isRevealed, animateToOffset, offset]);
+  }, [isRevealed, closeRow, offset]);
 
   const gesture = useMemo(
     () =>
@@ -74,5 +75,5 @@ export function useSwipeToReveal({ width, isEnabled, resetKey }: SwipeOptions) {
 
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
-  return { gesture, contentStyle, isRevealed, closeRow: () => animateToOffset(0) };
+  return { gesture, contentStyle, isRevealed, closeRow };
 }

@@ -31,7 +31,7 @@ export function formatEventAmount(event: ItemEvent, formatter: Formatter): strin
   return formatter.formatQuantity(getEventQuantity(event), event.item.unit);
 }
 
-function createSentence(
+function formatEventSentence(
   { type, author_id, destination }: ItemEvent,
   amount: string,
   { members, freezers }: EventContext,
@@ -47,12 +47,12 @@ function createSentence(
 
 /** Returns a sentence such as "Anna moved 2 packs to Chest, Top". */
 export function describeEvent(event: ItemEvent, context: EventContext): string {
-  return createSentence(event, formatEventAmount(event, context.formatter), context);
+  return formatEventSentence(event, formatEventAmount(event, context.formatter), context);
 }
 
 /** Returns a sentence such as "Anna moved them to Chest, Top". */
 export function describeBulkMove([event]: EventGroup, context: EventContext): string {
-  return createSentence(event, 'them', context);
+  return formatEventSentence(event, 'them', context);
 }
 
 export function canRestoreEvent({ type, quantity_delta, is_undone }: ItemEvent): boolean {

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { useDiscardGuard } from '@/components/ui/hooks/useDiscardGuard';
 import { useToast } from '@/components/ui/hooks/useToast';
 import { TextField } from '@/components/ui/TextField';
-import { pressButton, renderModal } from '@/test/screens/support/renderModal';
+import { fireButtonPress, renderModal } from '@/test/screens/support/renderModal';
 
 function NoteForm({ onUndo = () => {} }) {
   const [note, setNote] = useState('');
@@ -35,7 +35,7 @@ describe('leaving a form', () => {
   test('closes an unchanged form without asking', async () => {
     const view = renderModal(NoteForm);
 
-    await pressButton('Close');
+    await fireButtonPress('Close');
 
     expect(view.getPathname()).toBe('/');
   });
@@ -43,8 +43,8 @@ describe('leaving a form', () => {
   test('keeps the typed text after "Keep editing"', async () => {
     renderChangedForm();
 
-    await pressButton('Close');
-    await pressButton('Keep editing');
+    await fireButtonPress('Close');
+    await fireButtonPress('Keep editing');
 
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('For tacos');
   });
@@ -52,8 +52,8 @@ describe('leaving a form', () => {
   test('closes a changed form after "Discard"', async () => {
     const view = renderChangedForm();
 
-    await pressButton('Close');
-    await pressButton('Discard');
+    await fireButtonPress('Close');
+    await fireButtonPress('Discard');
 
     expect(view.getPathname()).toBe('/');
   });
@@ -61,7 +61,7 @@ describe('leaving a form', () => {
   test('closes a saved form without asking', async () => {
     const view = renderChangedForm();
 
-    await pressButton('Save');
+    await fireButtonPress('Save');
 
     expect(view.getPathname()).toBe('/');
   });
@@ -71,8 +71,8 @@ test('a toast offers its action after the route that raised it has closed', asyn
   const onUndo = jest.fn();
   renderChangedForm(onUndo);
 
-  await pressButton('Save');
-  await pressButton('Undo');
+  await fireButtonPress('Save');
+  await fireButtonPress('Undo');
 
   expect(onUndo).toHaveBeenCalledTimes(1);
 });

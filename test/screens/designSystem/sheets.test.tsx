@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { DatePickerSheet } from '@/components/ui/DatePickerSheet';
 import { useChoice } from '@/components/ui/hooks/useChoice';
 import { useConfirm } from '@/components/ui/hooks/useConfirm';
-import { pressButton, renderModal } from '@/test/screens/support/renderModal';
+import { fireButtonPress, renderModal } from '@/test/screens/support/renderModal';
 
 test('a choice resolves to the value of the pressed option', async () => {
   const onResult = jest.fn();
@@ -24,8 +24,8 @@ test('a choice resolves to the value of the pressed option', async () => {
     );
   });
 
-  await pressButton('Move');
-  await pressButton('Basket');
+  await fireButtonPress('Move');
+  await fireButtonPress('Basket');
 
   expect(onResult).toHaveBeenCalledWith('basket');
 });
@@ -44,7 +44,7 @@ test('the hardware back button declines a confirmation', async () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   const onResult = jest.fn();
   renderModal(() => <DeleteButton onResult={onResult} />);
-  await pressButton('Delete');
+  await fireButtonPress('Delete');
 
   const [, lastBackListener] = addEventListener.mock.lastCall;
   await act(async () => void lastBackListener());
@@ -55,7 +55,7 @@ test('the hardware back button declines a confirmation', async () => {
 test('leaving the route declines its confirmation', async () => {
   const onResult = jest.fn();
   renderModal(() => <DeleteButton onResult={onResult} />);
-  await pressButton('Delete');
+  await fireButtonPress('Delete');
 
   act(() => router.back());
 
@@ -76,7 +76,7 @@ test('the date picker returns the pressed day when daylight saving time starts',
     />
   ));
 
-  await pressButton('28');
+  await fireButtonPress('28');
 
   expect(onChange).toHaveBeenCalledWith('2027-03-28');
 });

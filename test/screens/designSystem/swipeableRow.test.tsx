@@ -5,7 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwipeableRow } from '@/components/ui/SwipeableRow';
-import { pressButton, renderModal } from '@/test/screens/support/renderModal';
+import { fireButtonPress, renderModal } from '@/test/screens/support/renderModal';
 
 test('a swipe action is also an accessibility action', () => {
   const onPress = jest.fn();
@@ -57,7 +57,7 @@ describe('a row that is swiped open', () => {
     const onPress = jest.fn();
     await renderSwipedRow(onPress);
 
-    await pressButton('Cod');
+    await fireButtonPress('Cod');
 
     expect(onPress).not.toHaveBeenCalled();
   });
@@ -65,7 +65,7 @@ describe('a row that is swiped open', () => {
   test('closes when swiping is disabled', async () => {
     await renderSwipedRow();
 
-    await pressButton('Select');
+    await fireButtonPress('Select');
 
     expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
   });

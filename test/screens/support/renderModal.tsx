@@ -49,7 +49,7 @@ export function renderModal(ModalContent: ComponentType) {
 }
 
 /** Unlike `userEvent`, this runs on the fake timers of `renderRouter`, and presses a busy button. */
-export async function pressButton(name: string) {
+export async function fireButtonPress(name: string) {
   const button = await screen.findByRole('button', { name });
   await act(async () => void fireEvent.press(button));
 }
