@@ -10,7 +10,7 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
     name: 'Rimfrost',
     slug: 'rimfrost',
     scheme: 'rimfrost',
-    version: '1.0.0',
+    version: '1.1.0',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
