@@ -9,9 +9,11 @@ import { CompartmentHeader } from '@/components/inventory/CompartmentHeader';
 import type { InventoryView } from '@/components/inventory/hooks/useInventoryView';
 import { useItemActions } from '@/components/inventory/hooks/useItemActions';
 import type { ItemSelection } from '@/components/inventory/hooks/useItemSelection';
+import { useUrgentRowCount } from '@/components/inventory/hooks/useUrgentRowCount';
 import { ItemRow } from '@/components/inventory/ItemRow';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingAddButton';
 import { LIST_PROPS } from '@/components/ui/listProps';
+import { PausableRender } from '@/components/ui/PausableRender';
 import { SPACING } from '@/constants/theme';
 import { useRecords } from '@/hooks/useHousehold';
 import { usePreference } from '@/hooks/usePreference';
@@ -33,6 +35,7 @@ export function InventoryList({ view, selection, header, emptyState }: Inventory
   const { sections, filters } = view;
   const { isFiltered } = filters;
   const showsFreezerName = filters.freezer === null;
+  const urgentRowCount = useUrgentRowCount(filters);
   const today = useToday();
   const actions = useItemActions();
   const refreshControl = useRefreshControl();
@@ -66,29 +69,41 @@ export function InventoryList({ view, selection, header, emptyState }: Inventory
   );
 
   const renderRow = useCallback<ListRenderItem<InventoryRow>>(
-    ({ item: row }) =>
-      row.type === 'section' ? (
-        <CompartmentHeader
-          section={row.section}
-          showsFreezerName={showsFreezerName}
-          isExpanded={row.isExpanded}
-          onToggle={isFiltered ? undefined : () => toggleSection(row.section.id)}
-          selection={selection}
-        />
-      ) : (
-        <ItemRow
-          entry={row.entry}
-          today={today}
-          isFirst={row.isFirst}
-          isLast={row.isLast}
-          isPlanned={plannedQuantities.has(row.entry.item.id)}
-          isSelecting={selection.isActive}
-          isSelected={selection.isSelected(row.entry)}
-          actions={actions}
-          onSelect={selection.setSelected}
-        />
-      ),
-    [showsFreezerName, isFiltered, toggleSection, selection, today, plannedQuantities, actions],
+    ({ item: row, index }) => (
+      <PausableRender isPaused={index >= urgentRowCount}>
+        {row.type === 'section' ? (
+          <CompartmentHeader
+            section={row.section}
+            showsFreezerName={showsFreezerName}
+            isExpanded={row.isExpanded}
+            onToggle={isFiltered ? undefined : () => toggleSection(row.section.id)}
+            selection={selection}
+          />
+        ) : (
+          <ItemRow
+            entry={row.entry}
+            today={today}
+            isFirst={row.isFirst}
+            isLast={row.isLast}
+            isPlanned={plannedQuantities.has(row.entry.item.id)}
+            isSelecting={selection.isActive}
+            isSelected={selection.isSelected(row.entry)}
+            actions={actions}
+            onSelect={selection.setSelected}
+          />
+        )}
+      </PausableRender>
+    ),
+    [
+      urgentRowCount,
+      showsFreezerName,
+      isFiltered,
+      toggleSection,
+      selection,
+      today,
+      plannedQuantities,
+      actions,
+    ],
   );
 
   return (

@@ -73,6 +73,15 @@ test('a swipe closes the row that was open', async () => {
   expect(y + height / 2).toBeCloseTo(centerY, -1);
 });
 
+test('a filter also updates the rows below the screen', async () => {
+  await page.getByLabel('Search your freezers').fill('chicken');
+  await waitForStablePage(page);
+
+  const rowTexts = await page.locator(ITEM_ROW).allTextContents();
+  expect(rowTexts.length).toBeGreaterThan(10);
+  expect(rowTexts.filter((text) => !/chicken/i.test(text))).toEqual([]);
+});
+
 test('a list under a form mounts no further rows', async () => {
   const rowCount = await page.locator(ITEM_ROW).count();
 
