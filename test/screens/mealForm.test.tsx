@@ -86,7 +86,7 @@ test('warns "Take out now" when the reminder time has passed', async () => {
 
   await pressButton('Save');
 
-  expect(await screen.findByText('Take out now\nChest, Top')).toBeOnTheScreen();
+  expect(await screen.findByText('Take out now · Chest, Top')).toBeOnTheScreen();
 });
 
 test('asks for notification permission after saving', async () => {
